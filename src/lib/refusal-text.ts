@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+
+import type { QueuedAction, Refusal } from '@/stores/action-queue/store';
+
+/** Returns the name that the guard knows `action` by, such as "Police needed". */
+export const getActionLabel = (t: TFunction<'notifications'>, action: QueuedAction): string =>
+  action.type === 'setFlag'
+    ? t(`refusal.actions.${action.flag}${action.value ? 'On' : 'Off'}`)
+    : t(`refusal.actions.${action.type}`);
+
+/** Says which action was dropped and why. It repeats a typed note, which would otherwise be lost. */
+export const getRefusalText = (
+  t: TFunction<'notifications'>,
+  { action, reason }: Refusal
+): { title: string; body: string } => {
+  const reasonText = t(`refusal.reasons.${reason}`, { personName: action.personName });
+  const note = action.type === 'resolve' ? action.note : null;
+  return {
+    title: t('refusal.title', { action: getActionLabel(t, action) }),
+    body: note === null ? reasonText : `${reasonText} ${t('refusal.note', { note })}`,
+  };
+};

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createPersistedStore } from '../persistence/persisted-store';
+import type { PersistencePlatform } from '../persistence/stored-value';
+
+const guardActionSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('respond') }),
+  z.object({ type: z.literal('arrive') }),
+  z.object({ type: z.literal('withdraw') }),
+  z.object({
+    type: z.literal('setFlag'),
+    flag: z.enum(['medicalNeeded', 'policeNeeded']),
+    value: z.boolean(),
+  }),
+  z.object({ type: z.literal('resolve'), note: z.string().nullable() }),
+]);
+
+const queuedActionSchema = guardActionSchema.and(
+  z.object({
+    id: z.number(),
+    sosId: z.string(),
+    /** Kept for the refusal message, since the event may be gone by then. */
+    personName: z.string(),
+    /** ISO 8601, on the server's clock. */
+    createdAt: z.string(),
+  })
+);
+
+const refusalSchema = z.object({
+  action: queuedActionSchema,
+  reason: z.enum([
+    'resolved',
+    'cancelled',
+    'notFound',
+    'notResponding',
+    'alreadyArrived',
+    'invalid',
+  ]),
+});
+
+const actionQueueSchema = z.object({
+  /** Unconfirmed actions, oldest first. */
+  actions: z.array(queuedActionSchema),
+  nextActionId: z.number(),
+  /** Dropped actions, kept until the guard dismisses them. */
+  refusals: z.array(refusalSchema),
+  /** Whether the stored queue was corrupt, kept until the guard dismisses the message. */
+  wasUnreadable: z.boolean(),
+});
+
+export type GuardAction = z.infer<typeof guardActionSchema>;
+export type QueuedAction = z.infer<typeof queuedActionSchema>;
+export type Refusal = z.infer<typeof refusalSchema>;
+export type ActionQueueState = z.infer<typeof actionQueueSchema>;
+
+export const createActionQueueStore = (platform: PersistencePlatform): StoreApi<ActionQueueState> =>
+  createPersistedStore(platform, {
+    key: 'action-queue',
+    schema: actionQueueSchema,
+    initialState: { actions: [], nextActionId: 1, refusals: [], wasUnreadable: false },
+    recoveryState: { wasUnreadable: true },
+  });

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createPersistedStore } from './persistence/persisted-store';
+import type { PersistencePlatform } from './persistence/stored-value';
+
+const warningsSchema = z.object({
+  /** The reminders given for each event since it last became unattended. */
+  reminderCounts: z.array(z.object({ sosId: z.string(), count: z.number() })),
+  /** The point that Directions last opened. */
+  directionsTarget: z
+    .object({
+      sosId: z.string(),
+      lat: z.number(),
+      lng: z.number(),
+      isMovementReported: z.boolean(),
+    })
+    .nullable(),
+});
+
+export type WarningsState = z.infer<typeof warningsSchema>;
+
+export const createWarningsStore = (platform: PersistencePlatform): StoreApi<WarningsState> =>
+  createPersistedStore(platform, {
+    key: 'warnings',
+    schema: warningsSchema,
+    initialState: { reminderCounts: [], directionsTarget: null },
+  });
