@@ -1,0 +1,32 @@
+import { hasProblemCode } from '@/api/errors';
+import { sendReceipt } from '@/api/sos';
+import { onFieldChange } from '@/stores/on-field-change';
+
+import type { ServiceContext } from '../context';
+import { createServerTask } from '../tasks/server-task';
+
+/** Tells the server of each SOS that has sounded on this phone. */
+export const startReceiptSync = (context: ServiceContext): void => {
+  const { client, stores } = context;
+
+  const sendTask = createServerTask(context, 'sendReceipts', async () => {
+    for (const sosId of stores.alarmHistory.getState().pendingReceiptSosIds) {
+      try {
+        await sendReceipt(client, sosId);
+      } catch (error) {
+        if (!hasProblemCode(error, 'not_found')) throw error;
+      }
+      stores.alarmHistory.setState(({ pendingReceiptSosIds }) => ({
+        pendingReceiptSosIds: pendingReceiptSosIds.filter((id) => id !== sosId),
+      }));
+    }
+  });
+
+  onFieldChange(stores.alarm, 'currentAlarm', (alarm) => {
+    if (alarm?.kind !== 'sos' || alarm.status !== 'sounding') return;
+    stores.alarmHistory.setState(({ pendingReceiptSosIds }) => ({
+      pendingReceiptSosIds: [...new Set([...pendingReceiptSosIds, alarm.id])],
+    }));
+    sendTask.run();
+  });
+};

@@ -1,0 +1,52 @@
+import { type CloseSocket, openSocket } from '@/api/socket';
+import type { ServerMessage, SessionEndReason } from '@/api/types';
+import { getBackoffDelayMs } from '@/lib/backoff';
+
+import type { ServiceContext } from '../context';
+import { createTimer } from '../tasks/timer';
+
+interface SocketListeners {
+  onMessage: (message: ServerMessage) => void;
+  onClose: (endReason: SessionEndReason | null) => void;
+}
+
+interface SocketConnection {
+  /** Replaces the current socket, and reconnects without limit until `disconnect`. */
+  connect: (token: string) => void;
+  disconnect: () => void;
+}
+
+export const createSocketConnection = (
+  { config, platform: { scheduler } }: ServiceContext,
+  listeners: SocketListeners
+): SocketConnection => {
+  const reconnectTimer = createTimer(scheduler);
+  let closeSocket: CloseSocket | undefined;
+  let retryCount = 0;
+
+  const disconnect = (): void => {
+    reconnectTimer.cancel();
+    closeSocket?.();
+    closeSocket = undefined;
+  };
+
+  const connect = (token: string): void => {
+    disconnect();
+    closeSocket = openSocket({
+      apiUrl: config.apiUrl,
+      token,
+      scheduler,
+      onMessage: (message) => {
+        retryCount = 0;
+        listeners.onMessage(message);
+      },
+      onClose: (endReason) => {
+        reconnectTimer.schedule(() => connect(token), getBackoffDelayMs(retryCount));
+        retryCount += 1;
+        listeners.onClose(endReason);
+      },
+    });
+  };
+
+  return { connect, disconnect };
+};

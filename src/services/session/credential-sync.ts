@@ -1,0 +1,59 @@
+import { hasProblemCode } from '@/api/errors';
+import { deleteSession } from '@/api/sessions';
+import { credentialsSchema, type CredentialsState } from '@/stores/credentials';
+import { onFieldChange } from '@/stores/on-field-change';
+import { decodeStoredValue, encodeStoredValue } from '@/stores/persistence/stored-value';
+
+import type { ServiceContext } from '../context';
+import { createRetryingTask } from '../tasks/retrying-task';
+import { endSession } from './session-lifecycle';
+
+const CREDENTIALS_KEY = 'credentials';
+
+/** Keeps the tokens in secure storage, and ends signed-out sessions on the server. */
+export const startCredentialSync = (context: ServiceContext): void => {
+  const { client, platform, stores } = context;
+
+  /** The guard may have signed out or in while secure storage was unreadable. */
+  const mergeStoredCredentials = (stored: CredentialsState): void => {
+    const current = stores.credentials.getState();
+    const token = stores.session.getState().isSignedIn ? (current.token ?? stored.token) : null;
+    // A stored token without a session, as after a reinstall, is signed out too.
+    const otherTokens = [stored.token, ...stored.signedOutTokens, ...current.signedOutTokens]
+      .filter((candidate) => candidate !== null)
+      .filter((candidate) => candidate !== token);
+    stores.credentials.setState({ token, signedOutTokens: [...new Set(otherTokens)] });
+  };
+
+  const readTask = createRetryingTask(platform, 'readCredentials', async () => {
+    const storedText = await platform.secureStorage.getItem(CREDENTIALS_KEY);
+    const stored = decodeStoredValue(storedText ?? '', credentialsSchema);
+    if (stored) mergeStoredCredentials(stored);
+    if (stores.credentials.getState().token === null) endSession(context, 'expired');
+  });
+
+  const writeTask = createRetryingTask(platform, 'writeCredentials', () =>
+    platform.secureStorage.setItem(
+      CREDENTIALS_KEY,
+      encodeStoredValue(stores.credentials.getState())
+    )
+  );
+
+  const signOutTask = createRetryingTask(platform, 'deleteSignedOutSessions', async () => {
+    for (const token of stores.credentials.getState().signedOutTokens) {
+      try {
+        await deleteSession(client, token);
+      } catch (error) {
+        if (!hasProblemCode(error, 'invalid_token', 'pin_revoked')) throw error;
+      }
+      stores.credentials.setState(({ signedOutTokens }) => ({
+        signedOutTokens: signedOutTokens.filter((candidate) => candidate !== token),
+      }));
+    }
+  });
+
+  stores.credentials.subscribe(writeTask.run);
+  onFieldChange(stores.credentials, 'signedOutTokens', signOutTask.run);
+  platform.networkMonitor.onChange(signOutTask.run);
+  readTask.run();
+};

@@ -1,0 +1,40 @@
+import { updateSession } from '@/api/sessions';
+import { getPermissionState } from '@/stores/device';
+import { onFieldChange } from '@/stores/on-field-change';
+
+import type { ServiceContext } from '../context';
+import { createRetryingTask } from '../tasks/retrying-task';
+import { createServerTask } from '../tasks/server-task';
+import { applySession } from './session-lifecycle';
+
+const MAX_REGISTRATION_RETRY_DELAY_MS = 60_000;
+
+/** Keeps the session's label, push device id and critical-alert setting current on the server. */
+export const startProfileSync = (context: ServiceContext): void => {
+  const { client, platform, stores } = context;
+
+  const updateTask = createServerTask(context, 'updateSession', async () => {
+    const device = stores.device.getState();
+    const criticalAlertsState = getPermissionState(device, 'criticalAlerts');
+    // A value that is not known yet is omitted, so that the server keeps the previous one.
+    const session = await updateSession(client, {
+      deviceLabel: stores.preferences.getState().deviceLabel,
+      pushDeviceId: device.pushDeviceId ?? undefined,
+      criticalAlertsEnabled: criticalAlertsState && criticalAlertsState === 'granted',
+    });
+    applySession(context, session);
+  });
+  onFieldChange(stores.preferences, 'deviceLabel', updateTask.run);
+  onFieldChange(stores.device, 'pushDeviceId', updateTask.run);
+  onFieldChange(stores.device, 'permissions', updateTask.run);
+
+  const registerForPush = async (): Promise<void> => {
+    stores.device.setState({ pushDeviceId: await platform.pushGateway.register() });
+  };
+  createRetryingTask(
+    platform,
+    'registerForPush',
+    registerForPush,
+    MAX_REGISTRATION_RETRY_DELAY_MS
+  ).run();
+};

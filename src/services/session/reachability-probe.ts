@@ -1,0 +1,36 @@
+import { getHealth } from '@/api/health';
+import { onFieldChange } from '@/stores/on-field-change';
+
+import type { ServiceContext } from '../context';
+import { createRetryingTask, type RetryingTask } from '../tasks/retrying-task';
+import { createTimer } from '../tasks/timer';
+
+const PROBE_INTERVAL_MS = 5000;
+
+/** While PIN entry is visible, asks the server itself whether it can be reached. */
+export const startReachabilityProbe = ({
+  client,
+  platform,
+  stores,
+}: ServiceContext): RetryingTask => {
+  const timer = createTimer(platform.scheduler);
+
+  const probeTask = createRetryingTask(platform, 'probeServer', async () => {
+    timer.cancel();
+    if (stores.session.getState().isSignedIn || !stores.device.getState().isForeground) return;
+    try {
+      await getHealth(client);
+    } catch (error) {
+      stores.signIn.setState({ isServerReachable: false });
+      throw error;
+    }
+    stores.signIn.setState({ isServerReachable: true });
+    timer.schedule(probeTask.run, PROBE_INTERVAL_MS);
+  });
+
+  onFieldChange(stores.session, 'isSignedIn', probeTask.run);
+  onFieldChange(stores.device, 'isForeground', probeTask.run);
+  platform.networkMonitor.onChange(probeTask.run);
+  probeTask.run();
+  return probeTask;
+};
