@@ -1,0 +1,98 @@
+import { WebSocket } from 'ws';
+
+import type { ServerMessage, SosEvent } from '@/api/types';
+import { createTimer } from '@/services/tasks/timer';
+
+import type { ProxyContext } from './context';
+
+const HEARTBEAT_INTERVAL_MS = 10_000;
+/** Codes that report a missing close frame or status, and cannot be sent. */
+const RESERVED_CLOSE_CODES = [1005, 1006];
+
+/** One WebSocket of the phone, joined to one WebSocket to the server. */
+export interface SocketLink {
+  /** Whether the server has sent its snapshot and still holds the socket open. */
+  isSubscribed: () => boolean;
+  /** Whether the server owes this socket neither its snapshot nor a version of `events`. */
+  isIdle: (events: SosEvent[]) => boolean;
+  /** Holds everything that the server sends, without closing the socket. */
+  stall: () => void;
+  /** Delivers what `stall` held. */
+  resume: () => void;
+  /** Sends `message` to the phone as the server would, even while stalled. */
+  sendMessage: (message: unknown) => void;
+  /** Closes the phone's socket with `code`, or without a close frame. */
+  close: (code?: number) => void;
+}
+
+export const createSocketLink = (
+  { scheduler, virtualTime }: ProxyContext,
+  phoneSocket: WebSocket,
+  serverSocket: WebSocket
+): SocketLink => {
+  const heartbeatTimer = createTimer(scheduler);
+  const receivedVersions = new Map<string, number>();
+  let heldDeliveries: (() => void)[] | null = null;
+  let hasSnapshot = false;
+
+  const deliver = (delivery: () => void): void => {
+    if (heldDeliveries) heldDeliveries.push(delivery);
+    else delivery();
+  };
+
+  const relayMessage = (message: ServerMessage): void => {
+    const json = JSON.stringify(message);
+    const mappedJson = virtualTime?.mapTimestamps(json) ?? json;
+    deliver(() => phoneSocket.send(mappedJson));
+  };
+
+  const scheduleHeartbeat = (onDutyCount: number): void =>
+    heartbeatTimer.schedule(() => {
+      relayMessage({ type: 'heartbeat', onDutyCount, serverTime: new Date().toISOString() });
+      scheduleHeartbeat(onDutyCount);
+    }, HEARTBEAT_INTERVAL_MS);
+
+  const close = (code?: number): void => {
+    if (code === undefined || RESERVED_CLOSE_CODES.includes(code)) phoneSocket.terminate();
+    else phoneSocket.close(code);
+  };
+
+  const hasReceived = ({ id, status, version }: SosEvent): boolean => {
+    const receivedVersion = receivedVersions.get(id);
+    return receivedVersion === undefined ? status !== 'active' : receivedVersion >= version;
+  };
+
+  serverSocket.on('message', (data: Buffer) => {
+    const message = JSON.parse(data.toString()) as ServerMessage;
+    if (message.type === 'sos.updated')
+      receivedVersions.set(message.event.id, message.event.version);
+    if (message.type === 'snapshot') {
+      hasSnapshot = true;
+      for (const { id, version } of message.events) receivedVersions.set(id, version);
+      // The server's heartbeats follow real time, so the link sends its own in their place.
+      if (virtualTime) scheduleHeartbeat(message.onDutyCount);
+    }
+    if (!virtualTime || message.type !== 'heartbeat') relayMessage(message);
+  });
+  serverSocket.on('close', (code) => {
+    heartbeatTimer.cancel();
+    deliver(() => close(code));
+  });
+  phoneSocket.on('message', (data: Buffer) => serverSocket.send(data.toString()));
+
+  return {
+    isSubscribed: () => hasSnapshot && serverSocket.readyState !== WebSocket.CLOSED,
+    isIdle: (events) =>
+      serverSocket.readyState === WebSocket.CLOSED ||
+      (serverSocket.readyState === WebSocket.OPEN && hasSnapshot && events.every(hasReceived)),
+    stall: () => {
+      heldDeliveries ??= [];
+    },
+    resume: () => {
+      for (const delivery of heldDeliveries ?? []) delivery();
+      heldDeliveries = null;
+    },
+    sendMessage: (message) => phoneSocket.send(JSON.stringify(message)),
+    close,
+  };
+};
