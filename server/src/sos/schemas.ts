@@ -72,7 +72,7 @@ export const integrationSosEventSchema = sosEventSchema
 export const triggeredSosEventSchema = sosEventSchema
   .extend({
     warnings: z.array(z.string()).optional().meta({
-      description: 'One entry per corrected field, starting with its name. Absent if none.',
+      description: 'Each starts with the names of the corrected fields. Absent if there are none.',
     }),
   })
   .meta({ id: 'TriggeredSosEvent' });

@@ -1,0 +1,11 @@
+import { Logger as WorkerLogger } from 'graphile-worker';
+import type { Logger } from 'pino';
+
+/** graphile-worker reports every completed job at `info`. */
+const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    logger[LOG_LEVELS[level]]({ component: 'jobs' }, message);
+  });
+}

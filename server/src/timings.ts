@@ -1,0 +1,25 @@
+export interface Timings {
+  /** Limit for getting a PostgreSQL connection, and for each query. */
+  databaseTimeoutMs: number;
+  /** A hung listener is detected within this interval plus `databaseTimeoutMs`. */
+  listenerCheckIntervalMs: number;
+  socketAuthTimeoutMs: number;
+  heartbeatIntervalMs: number;
+  activityFlushIntervalMs: number;
+  drillDelayMs: number;
+  /** How often the worker looks for scheduled jobs that became due. */
+  jobPollIntervalMs: number;
+  /** How long a stopping server waits for its connections to close. */
+  drainTimeoutMs: number;
+}
+
+export const DEFAULT_TIMINGS: Timings = {
+  databaseTimeoutMs: 4000,
+  listenerCheckIntervalMs: 1000,
+  socketAuthTimeoutMs: 5000,
+  heartbeatIntervalMs: 10_000,
+  activityFlushIntervalMs: 2000,
+  drillDelayMs: 10_000,
+  jobPollIntervalMs: 500,
+  drainTimeoutMs: 5000,
+};
