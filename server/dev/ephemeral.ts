@@ -1,10 +1,12 @@
 // Runs the server on a temporary database, for the app's tests. Prints one line of JSON when it is
 // ready, and drops the database on SIGTERM or when stdin closes.
+// Optional variables: DATABASE_URL, PORT and DRILL_DELAY_MS.
 
 import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/monitoring/logger.js';
 import { exitWithError, registerShutdownHandler } from '../src/process.js';
 import { type RunningServer, startServer } from '../src/server.js';
+import { DEFAULT_TIMINGS } from '../src/timings.js';
 import { allowCrossOriginRequests } from './cors.js';
 import { createTemporaryDatabase } from './database.js';
 import { createLoggingPushSender } from './logging-push-sender.js';
@@ -26,6 +28,7 @@ async function startEphemeralServer(databaseUrl: string): Promise<RunningServer>
     pushSender: createLoggingPushSender((line) => {
       logger.info(line);
     }),
+    timings: { drillDelayMs: Number(process.env.DRILL_DELAY_MS ?? DEFAULT_TIMINGS.drillDelayMs) },
     middleware: [allowCrossOriginRequests],
   });
 }
