@@ -1,0 +1,10 @@
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
+
+/** Sets UIBackgroundModes to exactly `modes`. expo-task-manager otherwise adds an unused `fetch`. */
+const withBackgroundModes: ConfigPlugin<string[]> = (config, modes) =>
+  withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = modes;
+    return plistConfig;
+  });
+
+export default withBackgroundModes;
