@@ -1,0 +1,73 @@
+import {
+  type AudioPlayer,
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
+import { Vibration } from 'react-native';
+
+import sirenSource from '../../../../assets/sounds/siren.wav';
+import warningSource from '../../../../assets/sounds/warning.wav';
+import type { Logger } from '../../logger';
+import type { Siren } from '../../siren';
+import { createSerialQueue } from '../serial-queue';
+
+/** The delays between vibrations, whose length is fixed on iOS. */
+const VIBRATION_PATTERN_MS = [0, 1000];
+
+export const createSiren = (logger: Logger): Siren => {
+  const enqueue = createSerialQueue();
+  let player: AudioPlayer | undefined;
+  /** Defined while the siren is active. */
+  let stopTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  // Not `pause()`: it deactivates the audio session 100 ms later, which can mute the next alarm.
+  const releasePlayer = (): void => {
+    player?.release();
+    player = undefined;
+  };
+
+  const playSound = async (source: number, { loop }: { loop: boolean }): Promise<void> => {
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      // A session that does not mix with others cannot be activated in the background.
+      interruptionMode: 'duckOthers',
+    });
+    releasePlayer();
+    player = createAudioPlayer(source);
+    player.loop = loop;
+    player.play();
+  };
+
+  const stopSiren = async (): Promise<void> => {
+    if (stopTimeoutId === undefined) return;
+    clearTimeout(stopTimeoutId);
+    stopTimeoutId = undefined;
+    Vibration.cancel();
+    releasePlayer();
+    await setIsAudioActiveAsync(false);
+  };
+
+  const handleTimeout = (): void => {
+    enqueue(stopSiren).catch((error: unknown) => logger.warn('stopSiren failed', error));
+  };
+
+  return {
+    start: (durationMs) =>
+      enqueue(async () => {
+        clearTimeout(stopTimeoutId);
+        stopTimeoutId = setTimeout(handleTimeout, durationMs);
+        // expo-haptics has no effect in the background.
+        Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+        await playSound(sirenSource, { loop: true });
+      }),
+    stop: () => enqueue(stopSiren),
+    playWarning: () =>
+      enqueue(async () => {
+        if (stopTimeoutId !== undefined) return;
+        Vibration.vibrate();
+        await playSound(warningSource, { loop: false });
+      }),
+  };
+};

@@ -1,0 +1,13 @@
+type Enqueue = (operation: () => unknown) => Promise<void>;
+
+/** Runs operations one at a time, in call order. A failure rejects only its own call. */
+export const createSerialQueue = (): Enqueue => {
+  let tail = Promise.resolve();
+  return (operation) => {
+    const result = tail.then(async () => {
+      await operation();
+    });
+    tail = result.catch(() => undefined);
+    return result;
+  };
+};
