@@ -26,12 +26,14 @@ interface FaultScope {
   count?: number;
 }
 
-interface RecordedRequest {
+export interface RecordedRequest {
   /** The method and the path, such as "PUT /sos/42/responder". An upgrade is "GET /ws". */
   route: string;
   body: unknown;
   /** The monotonic time of the community's clock. */
   time: number;
+  /** Set once the server has handled the request, whether or not the phone gets the response. */
+  serverStatus?: number;
 }
 
 /** The faults between one phone and the server, and its traffic. It outlives the app's process. */

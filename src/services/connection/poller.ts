@@ -1,12 +1,18 @@
+import type { ApiClient } from '@/api/client';
 import { getSession } from '@/api/sessions';
 import { listSosEvents } from '@/api/sos';
 import type { Session, SosList } from '@/api/types';
+import type { Platform } from '@/platform/platform';
 
-import type { ServiceContext } from '../context';
 import { runDetached } from '../tasks/detached-task';
 import { createTimer } from '../tasks/timer';
 
 const POLL_INTERVAL_MS = 5000;
+
+interface PollerContext {
+  client: ApiClient;
+  platform: Pick<Platform, 'logger' | 'scheduler'>;
+}
 
 interface PollListeners {
   onSession: (session: Session) => void;
@@ -24,7 +30,7 @@ interface Poller {
 
 /** Polls may overlap, so that a request that hangs does not delay the next one. */
 export const createPoller = (
-  { client, platform }: ServiceContext,
+  { client, platform }: PollerContext,
   listeners: PollListeners
 ): Poller => {
   const timer = createTimer(platform.scheduler);

@@ -1,9 +1,15 @@
 import { type CloseSocket, openSocket } from '@/api/socket';
 import type { ServerMessage, SessionEndReason } from '@/api/types';
 import { getBackoffDelayMs } from '@/lib/backoff';
+import type { Platform } from '@/platform/platform';
 
-import type { ServiceContext } from '../context';
+import type { AppConfig } from '../context';
 import { createTimer } from '../tasks/timer';
+
+interface SocketContext {
+  config: Pick<AppConfig, 'apiUrl'>;
+  platform: Pick<Platform, 'scheduler'>;
+}
 
 interface SocketListeners {
   onMessage: (message: ServerMessage) => void;
@@ -17,7 +23,7 @@ interface SocketConnection {
 }
 
 export const createSocketConnection = (
-  { config, platform: { scheduler } }: ServiceContext,
+  { config, platform: { scheduler } }: SocketContext,
   listeners: SocketListeners
 ): SocketConnection => {
   const reconnectTimer = createTimer(scheduler);

@@ -4,7 +4,7 @@ import { text as readText } from 'node:stream/consumers';
 
 import { parseJson } from '@/lib/json';
 
-import type { HttpResponse } from '../network';
+import type { HttpResponse, RecordedRequest } from '../network';
 import type { ProxyContext } from './context';
 
 const RELAYED_HEADERS = ['authorization', 'content-type', 'retry-after'];
@@ -51,14 +51,21 @@ export const createHttpRelay = (context: ProxyContext): HttpRelay => {
     };
 
     const body = await readText(request);
-    const fault = network.handleRequest({
+    const record: RecordedRequest = {
       route: [request.method, request.url].join(' '),
       body: parseJson(body),
       time: clock.getMonotonicTime(),
-    });
+    };
+    const getServerResponse = async (): Promise<HttpResponse> => {
+      const serverResponse = await forwardRequest(request, body);
+      record.serverStatus = serverResponse.status;
+      return serverResponse;
+    };
+
+    const fault = network.handleRequest(record);
     switch (fault?.type) {
       case undefined:
-        sendResponse(await forwardRequest(request, body));
+        sendResponse(await getServerResponse());
         break;
       case 'refuse':
         response.destroy();
@@ -69,11 +76,11 @@ export const createHttpRelay = (context: ProxyContext): HttpRelay => {
         sendResponse(fault);
         break;
       case 'loseResponse':
-        await forwardRequest(request, body);
+        await getServerResponse();
         response.destroy();
         break;
       case 'delayResponse': {
-        const serverResponse = await forwardRequest(request, body);
+        const serverResponse = await getServerResponse();
         scheduler.setTimeout(() => sendResponse(serverResponse), fault.delayMs);
       }
     }
