@@ -13,21 +13,36 @@ export const startAppStoppedWarning = ({ platform, stores, t }: ServiceContext):
   const { notifier } = platform;
   const postponeTimer = createTimer(platform.scheduler);
 
-  const scheduleTask = createRetryingTask(platform, 'scheduleAppStoppedWarning', async () => {
+  const isWarningRequired = (): boolean => {
     const { isSignedIn, pushEnabled } = stores.session.getState();
-    if (!isSignedIn || pushEnabled) {
-      postponeTimer.cancel();
+    return isSignedIn && !pushEnabled;
+  };
+
+  /** At start-up, the notice is that of the previous process. */
+  let hasNotice = isWarningRequired();
+
+  const scheduleTask = createRetryingTask(platform, 'scheduleAppStoppedWarning', async () => {
+    postponeTimer.cancel();
+    if (!isWarningRequired()) {
+      hasNotice = false;
       await notifier.cancelNotice(NOTICE_ID);
       return;
     }
+    // Android starts a process to display the notice. One that cannot stay alive must leave it.
+    const { isForeground, runsInBackground } = stores.device.getState();
+    if (hasNotice && !isForeground && !runsInBackground) return;
+
     postponeTimer.schedule(scheduleTask.run, POSTPONE_INTERVAL_MS);
     await notifier.scheduleNotice(
       { id: NOTICE_ID, title: t('appStopped.title'), body: t('appStopped.body'), isAudible: true },
       WARNING_DELAY_MS
     );
+    hasNotice = true;
   });
 
   onFieldChange(stores.session, 'isSignedIn', scheduleTask.run);
   onFieldChange(stores.session, 'pushEnabled', scheduleTask.run);
+  onFieldChange(stores.device, 'isForeground', scheduleTask.run);
+  onFieldChange(stores.device, 'runsInBackground', scheduleTask.run);
   scheduleTask.run();
 };
