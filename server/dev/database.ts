@@ -3,11 +3,12 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
 import { ConfigError, parseDatabaseUrl } from '../src/config.js';
+import { createDatabase, type Database } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrations.js';
 import { createLogger } from '../src/monitoring/logger.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/watchpost_dev';
-const CONNECTION_TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 30_000;
 
 export interface TemporaryDatabase {
   url: string;
@@ -43,7 +44,7 @@ export async function runWithClient<Result>(
 ): Promise<Result> {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: TIMEOUT_MS,
   });
   await client.connect().catch((error: unknown) => {
     throw new ConfigError(describeConnectionError(error, client));
@@ -53,6 +54,18 @@ export async function runWithClient<Result>(
   } finally {
     await client.end();
   }
+}
+
+/** Opens a pool of one connection, for calling the server's services outside a server. */
+export function openDatabase(databaseUrl: string): Database {
+  const logger = createLogger('silent');
+  return createDatabase({
+    databaseUrl,
+    name: 'dev',
+    timeoutMs: TIMEOUT_MS,
+    maxConnections: 1,
+    logger,
+  });
 }
 
 /** Creates the database of `databaseUrl` if it is missing, and migrates it. */

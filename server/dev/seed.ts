@@ -1,8 +1,9 @@
 import { upsertCommunity } from '../src/communities/queries.js';
-import { createQueryable } from '../src/db/database.js';
+import type { Database } from '../src/db/database.js';
 import { createPinHasher } from '../src/pins/pin-hasher.js';
-import { insertPin } from '../src/pins/queries.js';
-import { runWithClient } from './database.js';
+import { findActivePin, insertPin } from '../src/pins/queries.js';
+import { revokePin } from '../src/pins/service.js';
+import { openDatabase } from './database.js';
 import { DEVELOPMENT_SECRETS } from './secrets.js';
 
 export const DEVELOPMENT_PIN = '246810';
@@ -13,17 +14,32 @@ export const DEVELOPMENT_COMMUNITY = {
   subscriptionActive: true,
 };
 
-/** Idempotent: the PIN is inserted only if it is not active already. */
-export function seedDatabase(databaseUrl: string): Promise<void> {
+async function seedPin(database: Database): Promise<void> {
   const pinHasher = createPinHasher(DEVELOPMENT_SECRETS.PIN_PEPPER);
-  return runWithClient(databaseUrl, async (client) => {
-    const database = createQueryable(client);
-    await upsertCommunity(database, DEVELOPMENT_COMMUNITY);
-    await insertPin(database, {
-      communityId: DEVELOPMENT_COMMUNITY.id,
-      label: 'Development',
-      lookupKey: pinHasher.computeLookupKey(DEVELOPMENT_PIN),
-      ...(await pinHasher.hashPin(DEVELOPMENT_PIN)),
-    });
+  const lookupKey = pinHasher.computeLookupKey(DEVELOPMENT_PIN);
+  const activePin = await findActivePin(database, lookupKey);
+  if (await pinHasher.verifyPin(DEVELOPMENT_PIN, activePin)) {
+    return;
+  }
+  if (activePin) {
+    // Another PIN holds the lookup key that the development PIN needs.
+    await revokePin(database, activePin.id);
+  }
+  await insertPin(database, {
+    communityId: DEVELOPMENT_COMMUNITY.id,
+    label: 'Development',
+    lookupKey,
+    ...(await pinHasher.hashPin(DEVELOPMENT_PIN)),
   });
+}
+
+/** Makes `DEVELOPMENT_PIN` sign in to `DEVELOPMENT_COMMUNITY`. Idempotent. */
+export async function seedDatabase(databaseUrl: string): Promise<void> {
+  const database = openDatabase(databaseUrl);
+  try {
+    await upsertCommunity(database, DEVELOPMENT_COMMUNITY);
+    await seedPin(database);
+  } finally {
+    await database.close();
+  }
 }

@@ -25,7 +25,7 @@ test('a hash does not match under another pepper', async () => {
 test('the stored format stays readable', async () => {
   const storedPin = {
     salt: Buffer.from('0123456789abcdef'),
-    hash: Buffer.from('d38cbada4d872cafec67e92cba28951db729d1f64f6a788bbac59bfd6bedf072', 'hex'),
+    hash: Buffer.from('a2b8352cff4096c3452e86cbe9ceb2c192aaccfe32b31afcf94028367e1bb189', 'hex'),
   };
 
   expect(hasher.computeLookupKey('012345')).toBe(42092);

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, onTestFinished, vi } from 'vitest';
 
+import { openDatabase } from '../dev/database.js';
 import { DEVELOPMENT_SECRETS } from '../dev/secrets.js';
-import { createDatabase } from '../src/db/database.js';
-import { createLogger } from '../src/monitoring/logger.js';
 import { createPinHasher } from '../src/pins/pin-hasher.js';
 import { issuePin } from '../src/pins/service.js';
 import { runConcurrently } from './support/async.js';
@@ -67,13 +66,7 @@ test('revoking an unknown or malformed id is 404', async ({ server }) => {
 });
 
 test('issuing retries when the lookup key is in use', async ({ database, server, community }) => {
-  const pool = createDatabase({
-    databaseUrl: database.url,
-    name: 'test',
-    timeoutMs: 30_000,
-    maxConnections: 1,
-    logger: createLogger('silent'),
-  });
+  const pool = openDatabase(database.url);
   onTestFinished(pool.close);
   const hasher = createPinHasher(DEVELOPMENT_SECRETS.PIN_PEPPER);
   const usedLookupKey = hasher.computeLookupKey(community.pin);

@@ -33,7 +33,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serializes every request for a child logger, even one that it does not use.
+    serializers: { req: () => undefined, err: serializeError },
     customLogLevel: getLogLevel,
     customSuccessObject: describeRequest,
     customErrorObject: (request, response, _error, measurement: Measurement) =>

@@ -5,8 +5,11 @@ import pLimit from 'p-limit';
 
 const SALT_BYTES = 16;
 const HASH_BYTES = 32;
-/** Changing these invalidates every stored PIN. */
-const SCRYPT_OPTIONS: ScryptOptions = { N: 16_384, r: 8, p: 1 };
+/**
+ * The work of Node's defaults in 4 MiB instead of 16 MiB, which the allocator retains per thread.
+ * Changing these invalidates every stored PIN.
+ */
+const SCRYPT_OPTIONS: ScryptOptions = { N: 4096, r: 8, p: 4 };
 /** Leaves one of libuv's four threads for the DNS and SCRAM work of new database connections. */
 const MAX_CONCURRENT_HASHES = 3;
 
