@@ -1,7 +1,6 @@
 import type { AlarmNotification } from '@/platform/notifier';
 import type { Platform } from '@/platform/platform';
 
-import { runDetached } from '../tasks/detached-task';
 import { createRetryingTask } from '../tasks/retrying-task';
 
 type StopOutput = () => void;
@@ -12,7 +11,7 @@ export interface AlarmOutput {
   stop: () => void;
 }
 
-/** Retries `start` until it succeeds. A start that settles after the stop is stopped again. */
+/** Retries each call until it succeeds. A start that settles after the stop is stopped again. */
 const startOutput = (
   platform: Platform,
   name: string,
@@ -20,17 +19,17 @@ const startOutput = (
 ): StopOutput => {
   let isStopped = false;
 
-  const stopIfRequested = (): void => {
-    if (isStopped) runDetached(platform, `stop${name}`, stop);
-  };
+  const stopTask = createRetryingTask(platform, `stop${name}`, async () => {
+    if (isStopped) await stop();
+  });
 
   createRetryingTask(platform, `start${name}`, async () => {
-    if (!isStopped) await start().finally(stopIfRequested);
+    if (!isStopped) await start().finally(stopTask.run);
   }).run();
 
   return () => {
     isStopped = true;
-    stopIfRequested();
+    stopTask.run();
   };
 };
 

@@ -5,6 +5,7 @@ import type { Alarm, CurrentAlarm } from '@/stores/alarm/store';
 import type { ServiceContext } from '../context';
 import { requestScreen } from '../navigation';
 import { cancelNotice, showNotice } from '../notices';
+import { runDetached } from '../tasks/detached-task';
 import { startAlarmPresenter } from './alarm-presenter';
 import { type SirenController, startSirenController } from './siren-controller';
 
@@ -46,9 +47,16 @@ export const startAlarmService = (
     presenter.showNextAlarm({ ...alarm, status: 'timedOut' });
   };
 
+  const previousAlarmId = stores.alarmHistory.getState().sirenProgress?.alarmId;
   // The controller subscribes first, since the presenter sounds a stored alarm as it starts.
   const { playTest } = startSirenController(context, handleTimeout);
   const presenter = startAlarmPresenter(context);
+  // A notification keeps sounding after the process that posted it has ended.
+  if (previousAlarmId && previousAlarmId !== stores.alarm.getState().currentAlarm?.id) {
+    runDetached(platform, 'cancelPreviousAlarm', () =>
+      platform.notifier.cancelAlarm(previousAlarmId)
+    );
+  }
 
   const acknowledgeAlarm = (alarm: Alarm, fallback: CurrentAlarm | null): void => {
     if (alarm.kind === 'sos') {
@@ -59,9 +67,6 @@ export const startAlarmService = (
     }
     presenter.showNextAlarm(fallback);
   };
-
-  const silenceAlarm = (alarm: Alarm): void =>
-    acknowledgeAlarm(alarm, { ...alarm, status: 'silenced' });
 
   const viewAlarm = (alarm: Alarm): void => {
     requestScreen(stores, { screen: 'sos', sosId: alarm.id });
@@ -75,13 +80,17 @@ export const startAlarmService = (
       if (currentAlarm?.id === alarmId && !isInputBlocked) handleAlarm(currentAlarm);
     };
 
+  const silenceAlarm = createControl((alarm) =>
+    acknowledgeAlarm(alarm, { ...alarm, status: 'silenced' })
+  );
+
   const handleNotificationEvent = (event: NotificationEvent): void => {
     if (!stores.session.getState().isSignedIn) return;
-    const { currentAlarm } = stores.alarm.getState();
     if (event.type === 'silenceAlarm') {
-      if (currentAlarm?.id === event.alarmId) silenceAlarm(currentAlarm);
+      silenceAlarm(event.alarmId);
       return;
     }
+    const { currentAlarm } = stores.alarm.getState();
     requestScreen(stores, { screen: 'sos', sosId: event.sosId });
     if (currentAlarm && currentAlarm.status !== 'sounding') presenter.showNextAlarm(null);
   };
@@ -94,7 +103,7 @@ export const startAlarmService = (
       startResponding(alarm.id);
     }),
     viewAlarm: createControl(viewAlarm),
-    silenceAlarm: createControl(silenceAlarm),
+    silenceAlarm,
     closeAlarm: createControl((alarm) => acknowledgeAlarm(alarm, null)),
     handlePushMessage: ({ sosId, personName }) => {
       const { pushMessages } = stores.alarmHistory.getState();

@@ -1,4 +1,5 @@
 import { scheduleDrill } from '@/api/sessions';
+import { onFieldChange } from '@/stores/on-field-change';
 
 import type { ServiceContext } from '../context';
 import { cancelNotice, showNotice } from '../notices';
@@ -22,6 +23,12 @@ export const createDrillService = (
   const { client, platform, stores, t } = context;
   const timer = createTimer(platform.scheduler);
 
+  /** The guard is busy with that SOS, even if its siren has ended, so the drill stays silent. */
+  let hasSosAlarmedSinceRequest = false;
+  onFieldChange(stores.alarm, 'currentAlarm', (alarm) => {
+    if (alarm?.kind === 'sos') hasSosAlarmedSinceRequest = true;
+  });
+
   const isPending = (): boolean => stores.drill.getState().status === 'pending';
 
   const handleTimeout = (): void => {
@@ -38,6 +45,7 @@ export const createDrillService = (
   return {
     requestDrill: async () => {
       if (isPending()) return;
+      hasSosAlarmedSinceRequest = false;
       timer.cancel();
       cancelNotice(context, MISSED_NOTICE_ID);
       stores.drill.setState({ status: 'pending' });
@@ -49,12 +57,12 @@ export const createDrillService = (
       }
     },
     handleDrill: (drillId) => {
-      const isRepeat = stores.alarmHistory.getState().lastDrillId === drillId;
-      if (isRepeat || !stores.session.getState().isSignedIn) return;
-      stores.alarmHistory.setState({ lastDrillId: drillId });
+      const { receivedDrillIds } = stores.alarmHistory.getState();
+      if (receivedDrillIds.includes(drillId) || !stores.session.getState().isSignedIn) return;
+      stores.alarmHistory.setState({ receivedDrillIds: [...receivedDrillIds, drillId] });
       stores.drill.setState({ status: 'arrived' });
       cancelNotice(context, MISSED_NOTICE_ID);
-      soundDrill(drillId);
+      if (!hasSosAlarmedSinceRequest) soundDrill(drillId);
     },
   };
 };

@@ -47,18 +47,19 @@ export const startSirenController = (
     const durationMs = getDurationMs(alarm);
     const endTime = platform.clock.getMonotonicTime() + durationMs;
 
-    const saveCheckpoint = (): void => {
-      const remainingMs = Math.round(endTime - platform.clock.getMonotonicTime());
-      if (remainingMs <= 0) {
-        onTimeout(alarm);
-        return;
-      }
+    const saveCheckpoint = (remainingMs: number): void => {
       stores.alarmHistory.setState({ sirenProgress: { alarmId: alarm.id, remainingMs } });
-      timer.schedule(saveCheckpoint, Math.min(remainingMs, CHECKPOINT_INTERVAL_MS));
+      timer.schedule(checkForTimeout, Math.min(remainingMs, CHECKPOINT_INTERVAL_MS));
+    };
+
+    const checkForTimeout = (): void => {
+      const remainingMs = Math.round(endTime - platform.clock.getMonotonicTime());
+      if (remainingMs > 0) saveCheckpoint(remainingMs);
+      else onTimeout(alarm);
     };
 
     output.start(durationMs, { alarmId: alarm.id, ...getNotificationText(alarm) });
-    timer.schedule(saveCheckpoint, Math.min(durationMs, CHECKPOINT_INTERVAL_MS));
+    saveCheckpoint(durationMs);
   };
 
   const stopSound = (): void => {

@@ -12,9 +12,9 @@ const alarmHistorySchema = z.object({
   pushMessages: z.array(z.object({ sosId: z.string(), personName: z.string() })),
   /** Events whose receipt the server has not confirmed. */
   pendingReceiptSosIds: z.array(z.string()),
-  /** Lets a restarted process finish the siren's 3 minutes. */
+  /** The latest alarm, so that a restarted process can finish its 3 minutes or cancel it. */
   sirenProgress: z.object({ alarmId: z.string(), remainingMs: z.number() }).nullable(),
-  lastDrillId: z.string().nullable(),
+  receivedDrillIds: z.array(z.string()),
 });
 
 export type AlarmHistoryState = z.infer<typeof alarmHistorySchema>;
@@ -31,7 +31,7 @@ export const createAlarmHistoryStore = (
       pushMessages: [],
       pendingReceiptSosIds: [],
       sirenProgress: null,
-      lastDrillId: null,
+      receivedDrillIds: [],
     },
   });
 
