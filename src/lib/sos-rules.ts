@@ -33,10 +33,17 @@ export const getResponderExpiryTime = (responder: Responder, ownSessionId: strin
 export const getUnattendedTime = (event: SosEvent, ownSessionId: string): number =>
   Math.max(...event.responders.map((responder) => getResponderExpiryTime(responder, ownSessionId)));
 
-/** Returns when the session stops sharing its position for `event`, -Infinity if it shares none. */
-export const getSharingEndTime = (event: SosEvent, sessionId: string): number => {
+/**
+ * Returns when the session stops sharing its position for `event`, -Infinity if it shares none.
+ * `arrivalTime` is when the guard tapped Arrived, which precedes `arrivedAt` after an outage.
+ */
+export const getSharingEndTime = (
+  event: SosEvent,
+  sessionId: string,
+  arrivalTime = Infinity
+): number => {
   const responder = event.status === 'active' ? findResponder(event, sessionId) : undefined;
   if (!responder) return -Infinity;
   if (responder.arrivedAt === null) return Infinity;
-  return Date.parse(responder.arrivedAt) + SHARING_AFTER_ARRIVAL_MS;
+  return Math.min(arrivalTime, Date.parse(responder.arrivedAt)) + SHARING_AFTER_ARRIVAL_MS;
 };

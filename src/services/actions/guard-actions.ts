@@ -1,7 +1,7 @@
 import type { SosFlag } from '@/api/types';
 import { normalizeText } from '@/lib/input-rules';
 import { isActionApplied } from '@/stores/action-queue/apply-actions';
-import type { GuardAction, QueuedAction } from '@/stores/action-queue/store';
+import { appendAction, type GuardAction, type QueuedAction } from '@/stores/action-queue/store';
 import { getPermissionState } from '@/stores/device';
 
 import type { ServiceContext } from '../context';
@@ -31,16 +31,15 @@ export const createGuardActions = (
       event ?? stores.alarmHistory.getState().pushMessages.find((item) => item.sosId === sosId);
     if (!isSignedIn || !source) return;
 
-    const { actions, nextActionId } = stores.actionQueue.getState();
     const action: QueuedAction = {
       ...guardAction,
-      id: nextActionId,
+      id: stores.actionQueue.getState().nextActionId,
       sosId,
       personName: source.personName,
       createdAt: new Date(serverClock.getTime()).toISOString(),
     };
     if (event && isActionApplied(event, action, sessionId)) return;
-    stores.actionQueue.setState({ actions: [...actions, action], nextActionId: nextActionId + 1 });
+    stores.actionQueue.setState((state) => appendAction(state, action));
   };
 
   return {

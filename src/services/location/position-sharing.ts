@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { hasProblemCode } from '@/api/errors';
 import { sendPosition } from '@/api/sos';
+import type { SosEvent } from '@/api/types';
 import { type Coordinates, getDistanceM } from '@/lib/geo';
 import { getSharingEndTime } from '@/lib/sos-rules';
 import { onFieldChange } from '@/stores/on-field-change';
@@ -64,13 +65,15 @@ export const startPositionSharing = (
     uploadTask.run();
   };
 
+  const getEndTime = (event: SosEvent): number => {
+    const arrival = stores.actionQueue.getState().arrivals.find(({ sosId }) => sosId === event.id);
+    return getSharingEndTime(event, stores.session.getState().sessionId, arrival?.time);
+  };
+
   const updateSharedSosIds = (): void => {
-    const { sessionId } = stores.session.getState();
     const now = serverClock.getTime();
-    const sharedEvents = displayedEvents
-      .getEvents()
-      .filter((event) => getSharingEndTime(event, sessionId) > now);
-    const endTimes = sharedEvents.map((event) => getSharingEndTime(event, sessionId));
+    const sharedEvents = displayedEvents.getEvents().filter((event) => getEndTime(event) > now);
+    const endTimes = sharedEvents.map(getEndTime);
     sharingEndTimer.schedule(updateSharedSosIds, getDelayUntilNext(endTimes, now));
 
     const sharedSosIds = sharedEvents.map(({ id }) => id);
@@ -88,5 +91,6 @@ export const startPositionSharing = (
   onFieldChange(stores.actionQueue, 'actions', uploadTask.run);
   onFieldChange(stores.session, 'sessionId', updateSharedSosIds);
   displayedEvents.subscribe(updateSharedSosIds);
+  serverClock.onSync(updateSharedSosIds);
   updateSharedSosIds();
 };

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '@/lib/emitter';
 import type { Clock } from '@/platform/clock';
 import type { AppStores } from '@/stores/app-stores';
 
@@ -6,6 +7,8 @@ export interface ServerClock {
   getTime: () => number;
   /** Records that the active events were current at `serverTime`, an ISO 8601 timestamp. */
   recordSync: (serverTime: string) => void;
+  /** A sync can correct `getTime` by hours, so a timeout derived from it must be recomputed. */
+  onSync: (listener: () => void) => Unsubscribe;
 }
 
 export const createServerClock = (clock: Clock, syncStore: AppStores['sync']): ServerClock => {
@@ -19,5 +22,6 @@ export const createServerClock = (clock: Clock, syncStore: AppStores['sync']): S
       monotonicOffsetMs = lastSyncTime - clock.getMonotonicTime();
       syncStore.setState({ lastSyncTime, clockOffsetMs: lastSyncTime - clock.getWallTime() });
     },
+    onSync: syncStore.subscribe,
   };
 };

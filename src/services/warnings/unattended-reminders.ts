@@ -84,6 +84,7 @@ export const startUnattendedReminders = (
   };
 
   displayedEvents.subscribe(updateReminders);
+  serverClock.onSync(updateReminders);
   onFieldChange(stores.alarm, 'currentAlarm', updateReminders);
   updateReminders();
 };

@@ -22,8 +22,8 @@ const queuedActionSchema = guardActionSchema.and(
     sosId: z.string(),
     /** Kept for the refusal message, since the event may be gone by then. */
     personName: z.string(),
-    /** ISO 8601, on the server's clock. */
-    createdAt: z.string(),
+    /** On the server's clock. */
+    createdAt: z.iso.datetime(),
   })
 );
 
@@ -43,6 +43,8 @@ const actionQueueSchema = z.object({
   /** Unconfirmed actions, oldest first. */
   actions: z.array(queuedActionSchema),
   nextActionId: z.number(),
+  /** When the guard tapped Arrived for each event. The server records only when it was told. */
+  arrivals: z.array(z.object({ sosId: z.string(), time: z.number() })),
   /** Dropped actions, kept until the guard dismisses them. */
   refusals: z.array(refusalSchema),
   /** Whether the stored queue was corrupt, kept until the guard dismisses the message. */
@@ -58,6 +60,21 @@ export const createActionQueueStore = (platform: PersistencePlatform): StoreApi<
   createPersistedStore(platform, {
     key: 'action-queue',
     schema: actionQueueSchema,
-    initialState: { actions: [], nextActionId: 1, refusals: [], wasUnreadable: false },
+    initialState: {
+      actions: [],
+      nextActionId: 1,
+      arrivals: [],
+      refusals: [],
+      wasUnreadable: false,
+    },
     recoveryState: { wasUnreadable: true },
   });
+
+export const appendAction = (state: ActionQueueState, action: QueuedAction): ActionQueueState => {
+  const nextState = { ...state, actions: [...state.actions, action], nextActionId: action.id + 1 };
+  if (action.type !== 'arrive') return nextState;
+
+  const otherArrivals = state.arrivals.filter(({ sosId }) => sosId !== action.sosId);
+  const arrival = { sosId: action.sosId, time: Date.parse(action.createdAt) };
+  return { ...nextState, arrivals: [...otherArrivals, arrival] };
+};
