@@ -6,13 +6,14 @@ import { decodeStoredValue, encodeStoredValue } from '@/stores/persistence/store
 
 import type { ServiceContext } from '../context';
 import { createRetryingTask } from '../tasks/retrying-task';
-import { endSession } from './session-lifecycle';
+import { endSession, showOffDutyNotice } from './session-lifecycle';
 
 const CREDENTIALS_KEY = 'credentials';
 
 /** Keeps the tokens in secure storage, and ends signed-out sessions on the server. */
 export const startCredentialSync = (context: ServiceContext): void => {
   const { client, platform, stores } = context;
+  let isLoaded = false;
 
   /** The guard may have signed out or in while secure storage was unreadable. */
   const mergeStoredCredentials = (stored: CredentialsState): void => {
@@ -25,19 +26,40 @@ export const startCredentialSync = (context: ServiceContext): void => {
     stores.credentials.setState({ token, signedOutTokens: [...new Set(otherTokens)] });
   };
 
+  const hasToken = (): boolean => stores.credentials.getState().token !== null;
+
+  const readStoredCredentials = async (): Promise<CredentialsState | undefined> => {
+    try {
+      const storedText = await platform.secureStorage.getItem(CREDENTIALS_KEY);
+      return decodeStoredValue(storedText ?? '', credentialsSchema);
+    } catch (error) {
+      if (stores.session.getState().isSignedIn && !hasToken()) {
+        stores.connection.setState({ status: 'offline' });
+      }
+      throw error;
+    }
+  };
+
   const readTask = createRetryingTask(platform, 'readCredentials', async () => {
-    const storedText = await platform.secureStorage.getItem(CREDENTIALS_KEY);
-    const stored = decodeStoredValue(storedText ?? '', credentialsSchema);
+    const stored = await readStoredCredentials();
+    isLoaded = true;
     if (stored) mergeStoredCredentials(stored);
-    if (stores.credentials.getState().token === null) endSession(context, 'expired');
+    if (hasToken()) return;
+
+    if (stores.session.getState().isSignedIn) {
+      endSession(context, 'expired');
+    } else if (stored?.token && !stores.device.getState().isForeground) {
+      // The stored session was lost on duty, and nobody sees PIN entry.
+      showOffDutyNotice(context, 'expired');
+    }
   });
 
-  const writeTask = createRetryingTask(platform, 'writeCredentials', () =>
-    platform.secureStorage.setItem(
-      CREDENTIALS_KEY,
-      encodeStoredValue(stores.credentials.getState())
-    )
-  );
+  const writeTask = createRetryingTask(platform, 'writeCredentials', async () => {
+    // An unread token is still needed to end its session. Only a new token may replace it.
+    if (!isLoaded && !hasToken()) return;
+    const text = encodeStoredValue(stores.credentials.getState());
+    await platform.secureStorage.setItem(CREDENTIALS_KEY, text);
+  });
 
   const signOutTask = createRetryingTask(platform, 'deleteSignedOutSessions', async () => {
     for (const token of stores.credentials.getState().signedOutTokens) {

@@ -13,7 +13,13 @@ const MAX_REGISTRATION_RETRY_DELAY_MS = 60_000;
 export const startProfileSync = (context: ServiceContext): void => {
   const { client, platform, stores } = context;
 
+  // The task also runs on every reconnect, which must not cost the server a write.
+  let revision = 0;
+  let confirmedRevision = 0;
+
   const updateTask = createServerTask(context, 'updateSession', async () => {
+    if (revision === confirmedRevision) return;
+    const sentRevision = revision;
     const device = stores.device.getState();
     const criticalAlertsState = getPermissionState(device, 'criticalAlerts');
     // A value that is not known yet is omitted, so that the server keeps the previous one.
@@ -22,11 +28,18 @@ export const startProfileSync = (context: ServiceContext): void => {
       pushDeviceId: device.pushDeviceId ?? undefined,
       criticalAlertsEnabled: criticalAlertsState && criticalAlertsState === 'granted',
     });
+    confirmedRevision = sentRevision;
     applySession(context, session);
   });
-  onFieldChange(stores.preferences, 'deviceLabel', updateTask.run);
-  onFieldChange(stores.device, 'pushDeviceId', updateTask.run);
-  onFieldChange(stores.device, 'permissions', updateTask.run);
+
+  const requestUpdate = (): void => {
+    revision += 1;
+    updateTask.run();
+  };
+  onFieldChange(stores.credentials, 'token', requestUpdate);
+  onFieldChange(stores.preferences, 'deviceLabel', requestUpdate);
+  onFieldChange(stores.device, 'pushDeviceId', requestUpdate);
+  onFieldChange(stores.device, 'permissions', requestUpdate);
 
   const registerForPush = async (): Promise<void> => {
     stores.device.setState({ pushDeviceId: await platform.pushGateway.register() });

@@ -7,6 +7,14 @@ import { runDetached } from '../tasks/detached-task';
 
 const OFF_DUTY_NOTICE_ID = 'off-duty';
 
+export const showOffDutyNotice = (context: ServiceContext, endReason: SessionEndReason): void =>
+  showNotice(context, {
+    id: OFF_DUTY_NOTICE_ID,
+    title: context.t('offDuty.title'),
+    body: context.t(`offDuty.${endReason}`),
+    isAudible: true,
+  });
+
 export const beginSession = (context: ServiceContext, session: SessionCreated): void => {
   const { stores } = context;
   const { sessionId, communityName, token } = session;
@@ -23,7 +31,7 @@ export const applySession = ({ stores }: ServiceContext, session: Session): void
 
 /** Ends the session on this phone. `endReason` is null when the guard signs out. */
 export const endSession = (context: ServiceContext, endReason: SessionEndReason | null): void => {
-  const { platform, stores, t } = context;
+  const { platform, stores } = context;
   if (!stores.session.getState().isSignedIn) return;
 
   stores.session.setState({ ...stores.session.getInitialState(), endReason });
@@ -40,12 +48,7 @@ export const endSession = (context: ServiceContext, endReason: SessionEndReason 
       runDetached(platform, 'playWarning', () => platform.siren.playWarning());
       return;
     }
-    showNotice(context, {
-      id: OFF_DUTY_NOTICE_ID,
-      title: t('offDuty.title'),
-      body: t(`offDuty.${endReason}`),
-      isAudible: true,
-    });
+    showOffDutyNotice(context, endReason);
   };
   runDetached(platform, 'cancelAllNotifications', () =>
     platform.notifier.cancelAll().finally(showOffDutyWarning)
