@@ -14,15 +14,17 @@ import type {
   SosList,
 } from './types';
 
+const timestampSchema = z.iso.datetime();
+
 const responderSchema: z.ZodType<Responder> = z.object({
   sessionId: z.string(),
   label: z.string(),
   state: z.enum(['responding', 'arrived']),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  updatedAt: z.string(),
-  startedAt: z.string(),
-  arrivedAt: z.string().nullable(),
+  updatedAt: timestampSchema,
+  startedAt: timestampSchema,
+  arrivedAt: timestampSchema.nullable(),
 });
 
 export const sosEventSchema: z.ZodType<SosEvent> = z.object({
@@ -31,25 +33,25 @@ export const sosEventSchema: z.ZodType<SosEvent> = z.object({
   version: z.number(),
   personName: z.string(),
   status: z.enum(['active', 'resolved', 'cancelled']),
-  triggeredAt: z.string(),
+  triggeredAt: timestampSchema,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
-  locationUpdatedAt: z.string().nullable(),
+  locationUpdatedAt: timestampSchema.nullable(),
   locationDescription: z.string().nullable(),
   medicalNeeded: z.boolean(),
   policeNeeded: z.boolean(),
   resolvedBySessionId: z.string().nullable(),
   resolvedByLabel: z.string().nullable(),
-  resolvedAt: z.string().nullable(),
+  resolvedAt: timestampSchema.nullable(),
   resolveNote: z.string().nullable(),
-  cancelledAt: z.string().nullable(),
+  cancelledAt: timestampSchema.nullable(),
   responders: z.array(responderSchema),
 });
 
 export const sosListSchema: z.ZodType<SosList> = z.object({
   events: z.array(sosEventSchema),
-  serverTime: z.string(),
+  serverTime: timestampSchema,
 });
 
 export const sessionCreatedSchema: z.ZodType<SessionCreated> = z.object({
@@ -64,7 +66,7 @@ export const sessionSchema: z.ZodType<Session> = z.object({
   deviceLabel: z.string().nullable(),
   onDutyCount: z.number(),
   pushEnabled: z.boolean(),
-  serverTime: z.string(),
+  serverTime: timestampSchema,
   drillId: z.string().optional(),
 });
 
@@ -98,10 +100,10 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('snapshot'),
     events: z.array(sosEventSchema),
     onDutyCount: z.number(),
-    serverTime: z.string(),
+    serverTime: timestampSchema,
   }),
   z.object({ type: z.literal('sos.updated'), event: sosEventSchema }),
-  z.object({ type: z.literal('heartbeat'), onDutyCount: z.number(), serverTime: z.string() }),
+  z.object({ type: z.literal('heartbeat'), onDutyCount: z.number(), serverTime: timestampSchema }),
   z.object({ type: z.literal('session.ended'), reason: z.enum(['pin_revoked', 'signed_out']) }),
   z.object({ type: z.literal('drill'), drillId: z.string() }),
 ]) satisfies z.ZodType<ServerMessage>;
