@@ -1,0 +1,83 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { useAppStore } from '@/hooks/use-app-store';
+import { useServices } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
+import { getMapBounds } from '@/lib/map-bounds';
+import type { MapMarker, MapViewProps } from '@/platform/map-view';
+
+import { MapErrorBoundary } from './map-error-boundary';
+import { NoMapPanel } from './no-map-panel';
+
+const NO_INSETS = { top: 0, bottom: 0 };
+
+interface EventMapProps extends Partial<
+  Pick<MapViewProps, 'colorScheme' | 'insets' | 'isInteractive' | 'onMarkerPress'>
+> {
+  /** The person whom the no-map panel points to. */
+  mainMarker: MapMarker;
+  otherMarkers?: MapMarker[];
+  /** A control for the top left corner. */
+  cornerControl?: ReactNode;
+}
+
+/** Keeps the markers and this phone in view until the guard pans. */
+export const EventMap = ({
+  mainMarker,
+  otherMarkers = [],
+  cornerControl,
+  colorScheme,
+  insets = NO_INSETS,
+  isInteractive = true,
+  onMarkerPress,
+}: EventMapProps): ReactNode => {
+  const { t } = useTranslation();
+  const { MapView } = useServices().platform;
+  const theme = useTheme();
+  const ownPosition = useAppStore('location', (state) => state.position);
+  const [isFollowing, setIsFollowing] = useState(true);
+
+  const noMapPanel = (
+    <NoMapPanel marker={mainMarker} insets={insets} cornerControl={cornerControl} />
+  );
+  if (!MapView) return noMapPanel;
+
+  const markers = [mainMarker, ...otherMarkers];
+  const getPositions = (kind: MapMarker['kind']): MapMarker['coordinates'][] =>
+    markers.filter((marker) => marker.kind === kind).map((marker) => marker.coordinates);
+  const guardPositions = getPositions('responder').concat(ownPosition ?? []);
+
+  return (
+    <MapErrorBoundary fallback={noMapPanel}>
+      <View className="flex-1 bg-muted">
+        <MapView
+          markers={markers}
+          ownPosition={ownPosition}
+          bounds={getMapBounds(getPositions('person'), guardPositions)}
+          isFollowing={isFollowing}
+          insets={insets}
+          isInteractive={isInteractive}
+          colorScheme={colorScheme ?? theme.colorScheme}
+          onPan={() => setIsFollowing(false)}
+          onMarkerPress={onMarkerPress}
+        />
+        <View className="absolute left-4" style={{ top: insets.top + 8 }}>
+          {cornerControl}
+        </View>
+        {isInteractive && (
+          <View className="absolute right-4" style={{ bottom: insets.bottom + 12 }}>
+            <IconButton
+              icon={LocateFixed}
+              label={t('map.recenter')}
+              onPress={() => setIsFollowing(true)}
+            />
+          </View>
+        )}
+      </View>
+    </MapErrorBoundary>
+  );
+};

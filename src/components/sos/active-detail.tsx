@@ -1,0 +1,51 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { SosEvent } from '@/api/types';
+import { AgeText } from '@/components/common/age-text';
+import { Text } from '@/components/ui/text';
+import { useClockTimeFormatter } from '@/hooks/use-time';
+import { useIsLargeText } from '@/hooks/use-window-class';
+import { joinParts } from '@/lib/formatting';
+import { getCoordinates } from '@/lib/geo';
+
+import { DirectionsButton } from './directions-button';
+import { LocationCard } from './location-card';
+import { ResponderList } from './responder-list';
+
+/** The longest name that leaves room for the Directions button beside it. */
+const MAX_INLINE_NAME_LENGTH = 24;
+
+interface ActiveDetailProps {
+  event: SosEvent;
+}
+
+export const ActiveDetail = ({ event }: ActiveDetailProps): ReactNode => {
+  const { t } = useTranslation();
+  const formatTime = useClockTimeFormatter();
+  const isStacked = useIsLargeText() || event.personName.length > MAX_INLINE_NAME_LENGTH;
+  const triggerText = t('sos.triggeredAt', { time: formatTime(Date.parse(event.triggeredAt)) });
+
+  return (
+    <ScrollView contentContainerClassName="gap-3 px-4 py-3">
+      <View className={cn('gap-2', !isStacked && 'flex-row items-center')}>
+        <View className="shrink grow">
+          <Text role="heading" size={isStacked ? 'xl' : '2xl'} weight="bold">
+            {event.personName}
+          </Text>
+          <AgeText
+            size="sm"
+            color="secondary"
+            timestamp={event.triggeredAt}
+            formatText={(age) => joinParts(triggerText, age)}
+          />
+        </View>
+        {getCoordinates(event) && <DirectionsButton sosId={event.id} />}
+      </View>
+      <LocationCard event={event} />
+      <ResponderList event={event} />
+    </ScrollView>
+  );
+};

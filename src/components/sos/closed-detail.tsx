@@ -1,0 +1,84 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { SosEvent } from '@/api/types';
+import { BackToAlertsButton } from '@/components/common/back-to-alerts-button';
+import { FLAG_APPEARANCE } from '@/components/common/flag-appearance';
+import { Footer } from '@/components/common/footer';
+import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { useUnsentActions } from '@/hooks/use-events';
+import { useClockTimeFormatter } from '@/hooks/use-time';
+import { formatDuration, joinParts } from '@/lib/formatting';
+import { getClosureTime, SOS_FLAGS } from '@/lib/sos-rules';
+import { getClosureText } from '@/lib/sos-text';
+
+import { Timeline } from './timeline';
+
+interface ClosedDetailProps {
+  event: SosEvent;
+}
+
+/** The read-only detail of a resolved or cancelled event. */
+export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
+  const { t } = useTranslation();
+  const formatTime = useClockTimeFormatter();
+  const isUnsent = useUnsentActions(event.id).some(({ type }) => type === 'resolve');
+
+  const isResolved = event.status === 'resolved';
+  const flags = SOS_FLAGS.filter((flag) => event[flag]);
+  const triggerTime = Date.parse(event.triggeredAt);
+  const timeSummary = joinParts(
+    t('sos.triggeredAt', { time: formatTime(triggerTime) }),
+    t('sos.lasted', { duration: formatDuration(t, getClosureTime(event) - triggerTime) })
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerClassName="gap-3 px-4 py-3">
+        <View>
+          <Text role="heading" size="2xl" weight="bold">
+            {event.personName}
+          </Text>
+          <Text size="sm" color="secondary">
+            {timeSummary}
+          </Text>
+        </View>
+        {isUnsent && (
+          <Banner
+            tone="warning"
+            icon={CloudOff}
+            title={t('actions.unsent')}
+            body={t('closure.unsentBody')}
+          />
+        )}
+        <Banner
+          tone={isResolved ? 'success' : 'neutral'}
+          icon={isResolved ? CircleCheck : CircleX}
+          title={getClosureText(t, event)}
+          body={event.resolveNote}
+        />
+        {(flags.length > 0 || event.locationDescription !== null) && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {flags.map((flag) => (
+              <Badge key={flag} {...FLAG_APPEARANCE[flag]} label={t(`flags.${flag}.name`)} />
+            ))}
+            {event.locationDescription !== null && (
+              <Badge icon={MapPin} label={event.locationDescription} />
+            )}
+          </View>
+        )}
+        <Timeline event={event} />
+      </ScrollView>
+      <Footer>
+        <BackToAlertsButton />
+      </Footer>
+    </>
+  );
+};

@@ -1,0 +1,32 @@
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
+
+interface OverlayHostProps {
+  overlay: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * Draws `overlay` above `children` and hides them from screen readers. They stay mounted, so typed
+ * text survives. A native modal is not used, because iOS refuses to present one above another.
+ */
+export const OverlayHost = ({ overlay, children }: OverlayHostProps): ReactNode => {
+  const hasOverlay = Boolean(overlay);
+
+  useEffect(() => {
+    if (hasOverlay) Keyboard.dismiss();
+  }, [hasOverlay]);
+
+  return (
+    <View className="flex-1">
+      <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      {hasOverlay && (
+        <View collapsable={false} className="absolute inset-0">
+          {overlay}
+        </View>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,64 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useTheme } from '@/hooks/use-theme';
+
+import { KeyboardAvoider } from './keyboard-avoider';
+import { Text } from './text';
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
+  <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  description?: string;
+}
+
+/** A bottom sheet that is open while it is mounted. Pass it to `Screen` as `sheet`. */
+export const Sheet = ({ title, onClose, children, description }: SheetProps): ReactNode => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  useBackHandler(onClose, useIsFocused());
+
+  return (
+    <KeyboardAvoider>
+      <View className="flex-1" onAccessibilityEscape={onClose}>
+        <BottomSheet
+          // VoiceOver cannot reach the children of an accessible view.
+          accessible={false}
+          enablePanDownToClose
+          topInset={insets.top}
+          backdropComponent={Backdrop}
+          backgroundStyle={{ backgroundColor: colors.card, borderRadius: 24 }}
+          handleIndicatorStyle={{ backgroundColor: colors['control-outline'], width: 56 }}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-3 px-4 pt-2" style={{ paddingBottom }}>
+              <View className="gap-1.5">
+                <Text role="heading" size="xl" weight="bold" numberOfLines={3}>
+                  {title}
+                </Text>
+                {description ? <Text color="secondary">{description}</Text> : null}
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoider>
+  );
+};
