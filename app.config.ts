@@ -77,7 +77,7 @@ const config: ExpoConfig = {
     // First in the list, so that it is applied last.
     ['./plugins/with-background-modes.ts', ['audio', 'location']],
     './plugins/with-lock-screen-activity.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: !isProduction }],
     [
       'expo-splash-screen',

@@ -11,7 +11,7 @@ const PEAK_AMPLITUDE = 0.97 * 0x7fff;
 
 const SIREN_CENTER_HZ = 1250;
 const SIREN_DEVIATION_HZ = 400;
-/** A whole number of samples and of SIREN_CENTER_HZ cycles, so the phase is continuous in a loop. */
+/** A whole number of samples and of SIREN_CENTER_HZ cycles, so a loop has no phase jump. */
 const SWEEP_DURATION_S = 0.4;
 /** 29.2 s in total. iOS replaces a notification sound of 30 s or more with the default sound. */
 const SWEEP_COUNT = 73;

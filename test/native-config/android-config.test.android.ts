@@ -12,7 +12,7 @@ const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAs
 const MODULE_DIRECTORY = path.join(PROJECT_ROOT, 'modules/guard-alarm/android');
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 
-/** npm has only a compiled core. These are from android/src/main in the invertase/notifee repository. */
+/** npm has only a compiled core. These are from android/src/main in invertase/notifee. */
 const NOTIFEE_CORE = {
   version: '9.1.8',
   permissions: [

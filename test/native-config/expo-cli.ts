@@ -23,7 +23,7 @@ interface IntrospectedConfig {
   };
 }
 
-/** Runs a command of an installed package, isolated from the developer's variables and .env file. */
+/** Runs an installed command, isolated from the developer's variables and .env file. */
 export const runJsonCommand = (command: string, args: string[], variables = {}): unknown => {
   const output = execFileSync(
     path.join(PROJECT_ROOT, 'node_modules/.bin', command),

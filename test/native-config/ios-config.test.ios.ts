@@ -19,6 +19,10 @@ describe('production, with critical alerts and without standby location', () => 
     });
   });
 
+  it("disables expo-router's sitemap route", () => {
+    expect(config.extra).toHaveProperty('router.sitemap', false);
+  });
+
   it('declares the notification entitlements', () => {
     expect(entitlements).toEqual({
       'aps-environment': 'production',

@@ -34,7 +34,7 @@ export const createNoticeMethods = (format: NoticeFormat): NoticeMethods => {
     scheduleNotice: (notice, delayMs) =>
       enqueue(async () => {
         const settings = await notifee.getNotificationSettings();
-        // This replaces the previous trigger. Cancelling that one first would be a race: on Android,
+        // This replaces the previous trigger. Cancelling it first would be a race: on Android,
         // notifee deletes its stored notification asynchronously, possibly after the new insert.
         await notifee.createTriggerNotification(buildNotification(notice, settings), {
           type: TriggerType.TIMESTAMP,

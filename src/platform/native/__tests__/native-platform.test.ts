@@ -69,7 +69,9 @@ describe('externalApps', () => {
 
 describe('networkMonitor', () => {
   const emitState = (type: string, isConnected: boolean) =>
-    jest.mocked(addEventListener).mock.lastCall?.[0]({ type, isConnected } as unknown as NetInfoState);
+    jest
+      .mocked(addEventListener)
+      .mock.lastCall?.[0]({ type, isConnected } as unknown as NetInfoState);
 
   it('disables the reachability probe', () => {
     createPlatform();

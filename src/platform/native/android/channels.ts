@@ -12,7 +12,7 @@ export const CHANNEL_IDS = {
   duty: DUTY_CHANNEL_ID,
 };
 
-/** notifee must not create these: its channels use the notification stream, which silent mode mutes. */
+/** notifee must not create these: silent mode mutes the stream that its channels use. */
 export const createChannels = (t: TFunction<'notifications'>): void => {
   const createChannel = (
     key: keyof typeof CHANNEL_IDS,
