@@ -5,9 +5,15 @@ import { createVirtualTime } from '../harness/virtual-time';
 /** The current test's own community on the shared server, in virtual time. */
 export let community: TestCommunity;
 
-beforeEach(async () => {
+const openCommunity = async (): Promise<void> => {
   const server = parseServerInfo(String(process.env.TEST_SERVER_INFO));
   community = await createCommunity(server, createVirtualTime());
-});
+};
 
+export const resetCommunity = async (): Promise<void> => {
+  await community.close();
+  await openCommunity();
+};
+
+beforeEach(openCommunity);
 afterEach(() => community.close());
