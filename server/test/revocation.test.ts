@@ -1,11 +1,30 @@
 import { expect } from 'vitest';
 
 import { createGuardClient } from './support/api-clients.js';
-import { test } from './support/fixtures.js';
+import { test as baseTest } from './support/fixtures.js';
 import { getBody } from './support/http-client.js';
 import { openSocket } from './support/socket-client.js';
 
 const LOCK_EVENT = 'SELECT FROM sos_events WHERE id = $1 FOR UPDATE';
+
+/** Holds a revocation before its commit until the request blocks on `sqlFragment`. */
+const test = baseTest.extend(
+  'sendDuringRevocation',
+  async ({ database, server, community, guard, sos }) => {
+    await guard.setState(sos.id, 'responding');
+    return async (sendRequest: () => Promise<unknown>, sqlFragment: string) => {
+      const requests = await database.holdLocks(LOCK_EVENT, [sos.id], async () => {
+        const revocation = server.integration.revokePin(community.pinId);
+        await database.waitUntilBlocked('FROM sos_events');
+        const request = sendRequest();
+        await database.waitUntilBlocked(sqlFragment);
+        return [request, revocation];
+      });
+      const [response] = await Promise.all(requests);
+      return response;
+    };
+  }
+);
 
 test('sockets of the PIN close with 4403 on every instance', async ({
   server,
@@ -80,44 +99,29 @@ test('revocation waits for a running write and removes its responder', async ({
 });
 
 test('a write that authenticated during the revocation is refused', async ({
-  database,
   server,
-  community,
   guard,
   sos,
+  sendDuringRevocation,
 }) => {
-  await guard.setState(sos.id, 'responding');
+  const response = await sendDuringRevocation(
+    () => guard.resolveSos(sos.id),
+    'FROM guard_sessions'
+  );
 
-  const { write, revocation } = await database.holdLocks(LOCK_EVENT, [sos.id], async () => {
-    const revocation = server.integration.revokePin(community.pinId);
-    await database.waitUntilBlocked('FROM sos_events');
-    const write = guard.resolveSos(sos.id);
-    await database.waitUntilBlocked('displayLabel');
-    return { write, revocation };
-  });
-  await revocation;
-
-  expect(await write).toMatchObject({ status: 403, body: { code: 'pin_revoked' } });
+  expect(response).toMatchObject({ status: 403, body: { code: 'pin_revoked' } });
   expect((await server.integration.getSos(sos.id)).body.status).toBe('active');
 });
 
 test('a sign-in that matched the PIN during the revocation is refused', async ({
-  database,
   server,
   community,
-  guard,
-  sos,
+  sendDuringRevocation,
 }) => {
-  await guard.setState(sos.id, 'responding');
+  const response = await sendDuringRevocation(
+    () => server.createSession({ pin: community.pin }),
+    'FROM guard_pins'
+  );
 
-  const { signIn, revocation } = await database.holdLocks(LOCK_EVENT, [sos.id], async () => {
-    const revocation = server.integration.revokePin(community.pinId);
-    await database.waitUntilBlocked('FROM sos_events');
-    const signIn = server.createSession({ pin: community.pin });
-    await database.waitUntilBlocked('FOR SHARE OF pin');
-    return { signIn, revocation };
-  });
-  await revocation;
-
-  expect(await signIn).toMatchObject({ status: 401, body: { code: 'invalid_pin' } });
+  expect(response).toMatchObject({ status: 401, body: { code: 'invalid_pin' } });
 });

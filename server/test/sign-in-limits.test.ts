@@ -11,6 +11,7 @@ import { countStatuses } from './support/http-client.js';
 const ADDRESS = '192.0.2.1';
 const WRONG_PIN = { pin: '000000' };
 
+/** Resets all counters. The function records one failure, then overwrites the given counter. */
 const test = baseTest.extend('setFailureCount', { auto: true }, async ({ database, server }) => {
   await database.queryRows('DELETE FROM sign_in_failures');
   return async (counter: 'address-10m' | 'address-24h' | 'deployment-1h', count: number) => {
@@ -69,12 +70,12 @@ test('100 failures limit an address for the rest of the day', async ({
 });
 
 test.for([
-  { deploymentCount: 499, expectedStatus: 401 },
-  { deploymentCount: 500, expectedStatus: 429 },
+  { deploymentCount: 500, expectedStatus: 401 },
+  { deploymentCount: 501, expectedStatus: 429 },
 ])(
-  "a third guess gets $expectedStatus when its second followed the deployment's failure $deploymentCount",
+  "an address's third guess gets $expectedStatus after $deploymentCount failures in the deployment",
   async ({ deploymentCount, expectedStatus }, { server, setFailureCount }) => {
-    await setFailureCount('deployment-1h', deploymentCount);
+    await setFailureCount('deployment-1h', deploymentCount - 1);
 
     expect((await server.createSession(WRONG_PIN, ADDRESS)).status).toBe(401);
     expect((await server.createSession(WRONG_PIN, ADDRESS)).status).toBe(expectedStatus);

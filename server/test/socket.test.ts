@@ -163,3 +163,40 @@ test('a failed read of a changed event closes the sockets with 1013', async ({
 
   expect(await socket.waitForClose()).toBe(1013);
 });
+
+test('a change that the snapshot contains is not sent again', async ({
+  database,
+  server,
+  community,
+  guard,
+}) => {
+  const connectedSocket = await guard.connectSocket();
+  const socket = await openSocket(server.url);
+
+  const sos = await database.holdLocks('LOCK push_devices', [], async () => {
+    socket.sendAuth(guard.token);
+    await database.waitUntilBlocked('push_devices');
+    return connectedSocket.waitForEvent(await community.triggerSos());
+  });
+
+  expect((await socket.waitForMessage('snapshot')).events).toEqual([sos]);
+  const laterSos = await socket.waitForEvent(await community.triggerSos());
+  expect(socket.getUpdatedEvents()).toEqual([laterSos]);
+});
+
+test('a database failure during the handshake closes with 1013', async ({
+  database,
+  server,
+  guard,
+}) => {
+  const socket = await openSocket(server.url);
+
+  const closeCode = await database.holdLocks('LOCK sos_events', [], async () => {
+    socket.sendAuth(guard.token);
+    await database.waitUntilBlocked('event.id');
+    await database.terminateBlockedConnections();
+    return socket.waitForClose();
+  });
+
+  expect(closeCode).toBe(1013);
+});
