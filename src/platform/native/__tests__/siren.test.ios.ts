@@ -13,23 +13,34 @@ import { createSiren } from '../ios/siren';
 jest.useFakeTimers();
 
 const logger = { warn: jest.fn() };
-const activePlayers = new Set<{ loop: boolean }>();
+let players: ReturnType<typeof createMockPlayer>[] = [];
 
-const getActiveSounds = () => [...activePlayers].map(({ loop }) => (loop ? 'siren' : 'warning'));
+const createMockPlayer = () => {
+  const state = { loop: false, paused: true, volume: 1 };
+  return Object.assign(state, {
+    play: jest.fn(() => {
+      state.paused = false;
+    }),
+    release: () => {
+      state.paused = true;
+    },
+  });
+};
+
+const getActiveSounds = () =>
+  players.filter(({ paused }) => !paused).map(({ loop }) => (loop ? 'siren' : 'warning'));
+
+/** iOS pauses the player, and expo-audio halves its volume. */
+const interruptPlayback = () => {
+  for (const player of players) Object.assign(player, { paused: true, volume: 0.5 });
+};
 
 beforeEach(() => {
   jest.clearAllTimers();
-  activePlayers.clear();
+  players = [];
   jest.mocked(createAudioPlayer).mockImplementation(() => {
-    const player = {
-      loop: false,
-      play: () => {
-        activePlayers.add(player);
-      },
-      release: () => {
-        activePlayers.delete(player);
-      },
-    };
+    const player = createMockPlayer();
+    players.push(player);
     return player as unknown as AudioPlayer;
   });
 });
@@ -95,4 +106,37 @@ it('does not stop a warning when the siren is stopped again', async () => {
   await Promise.all([siren.playWarning(), siren.stop()]);
 
   expect(getActiveSounds()).toEqual(['warning']);
+});
+
+describe('after an audio interruption', () => {
+  it('resumes the siren at full volume', async () => {
+    await createSiren(logger).start(180_000);
+
+    interruptPlayback();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(players).toMatchObject([{ paused: false, volume: 1 }]);
+  });
+
+  it('retries while the audio session cannot be activated', async () => {
+    await createSiren(logger).start(180_000);
+    players[0]?.play.mockImplementationOnce(() => {
+      throw new Error('Session activation failed');
+    });
+
+    interruptPlayback();
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(getActiveSounds()).toEqual(['siren']);
+  });
+
+  it('does not resume a warning that follows a stopped siren', async () => {
+    const siren = createSiren(logger);
+    await Promise.all([siren.start(180_000), siren.stop(), siren.playWarning()]);
+
+    interruptPlayback();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getActiveSounds()).toEqual([]);
+  });
 });

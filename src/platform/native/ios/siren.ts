@@ -14,12 +14,14 @@ import { createSerialQueue } from '../serial-queue';
 
 /** The delays between vibrations, whose length is fixed on iOS. */
 const VIBRATION_PATTERN_MS = [0, 1000];
+const RESUME_INTERVAL_MS = 1000;
 
 export const createSiren = (logger: Logger): Siren => {
   const enqueue = createSerialQueue();
   let player: AudioPlayer | undefined;
   /** Defined while the siren is active. */
   let stopTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  let resumeIntervalId: ReturnType<typeof setInterval> | undefined;
 
   // Not `pause()`: it deactivates the audio session 100 ms later, which can mute the next alarm.
   const releasePlayer = (): void => {
@@ -40,10 +42,27 @@ export const createSiren = (logger: Logger): Siren => {
     player.play();
   };
 
-  const stopSiren = async (): Promise<void> => {
-    if (stopTimeoutId === undefined) return;
+  /** A call, Siri or disconnected headphones pause the player, and expo-audio never resumes it. */
+  const resumePausedPlayer = (): void => {
+    if (!player?.paused) return;
+    try {
+      // expo-audio halves the volume when an interruption begins.
+      player.volume = 1;
+      player.play();
+    } catch (error) {
+      logger.warn('resumePausedPlayer failed', error);
+    }
+  };
+
+  const clearTimers = (): void => {
+    clearInterval(resumeIntervalId);
     clearTimeout(stopTimeoutId);
     stopTimeoutId = undefined;
+  };
+
+  const stopSiren = async (): Promise<void> => {
+    if (stopTimeoutId === undefined) return;
+    clearTimers();
     Vibration.cancel();
     releasePlayer();
     await setIsAudioActiveAsync(false);
@@ -56,8 +75,9 @@ export const createSiren = (logger: Logger): Siren => {
   return {
     start: (durationMs) =>
       enqueue(async () => {
-        clearTimeout(stopTimeoutId);
+        clearTimers();
         stopTimeoutId = setTimeout(handleTimeout, durationMs);
+        resumeIntervalId = setInterval(resumePausedPlayer, RESUME_INTERVAL_MS);
         // expo-haptics has no effect in the background.
         Vibration.vibrate(VIBRATION_PATTERN_MS, true);
         await playSound(sirenSource, { loop: true });
