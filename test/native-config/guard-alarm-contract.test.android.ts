@@ -21,6 +21,13 @@ it('declares the same functions in both languages', () => {
   expect(findMatches('index.ts', /^ {2}(?!addListener)(\w+): \(/gm)).toEqual(kotlinNames);
 });
 
+it('declares the same AlarmStatus keys in both languages', () => {
+  const kotlinKeys = findMatches(`${KOTLIN_DIRECTORY}/SystemSettings.kt`, /"(\w+)" to\b/g);
+
+  expect(kotlinKeys).toContain('areAlarmsBlocked');
+  expect(findMatches('index.ts', /^ {2}(\w+): boolean;/gm)).toEqual(kotlinKeys);
+});
+
 it.each([
   ['DUTY_CHANNEL_ID', 'DutyNotification.kt'],
   ['DUTY_TASK_KEY', 'DutyService.kt'],

@@ -10,7 +10,7 @@ import { createSerialQueue } from './serial-queue';
 
 const TASK_NAME = 'guard-location';
 
-/** Android applies both intervals together, so any distance would mute a stationary phone. */
+/** Android requires both intervals: a stationary phone gets fixes only at `distanceInterval` 0. */
 const PRECISE_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   timeInterval: 3000,
@@ -30,7 +30,7 @@ export const createLocationProvider = (
 ): LocationProvider => {
   const fixes = createEmitter<Coordinates>();
   const enqueueWatchChange = createSerialQueue();
-  let watch: Location.LocationSubscription | undefined;
+  let watchSubscription: Location.LocationSubscription | undefined;
 
   const taskOptions = {
     standby: { ...SESSION_OPTIONS, accuracy: Location.Accuracy.Balanced },
@@ -61,10 +61,10 @@ export const createLocationProvider = (
     setForegroundWatch: (isEnabled) =>
       enqueueWatchChange(async () => {
         if (isEnabled) {
-          watch ??= await Location.watchPositionAsync(PRECISE_OPTIONS, emitFix);
+          watchSubscription ??= await Location.watchPositionAsync(PRECISE_OPTIONS, emitFix);
         } else {
-          watch?.remove();
-          watch = undefined;
+          watchSubscription?.remove();
+          watchSubscription = undefined;
         }
       }),
     setBackgroundMode: async (mode) => {

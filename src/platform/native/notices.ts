@@ -15,7 +15,7 @@ interface NoticeFormat {
 
 type NoticeMethods = Pick<Notifier, 'showNotice' | 'scheduleNotice' | 'cancelNotice' | 'cancelAll'>;
 
-/** The calls are serialized, so that a cancellation cannot overtake the notice that it cancels. */
+/** The calls are serialized, so that a cancellation runs after the call that it cancels. */
 export const createNoticeMethods = (format: NoticeFormat): NoticeMethods => {
   const enqueue = createSerialQueue();
 

@@ -20,7 +20,8 @@ const openGlobalSettings = (action: string): Promise<void> =>
 const openPackageSettings = (action: string): Promise<void> =>
   GuardAlarm.openSystemSettings(`android.settings.${action}`, true);
 
-const toState = (isGranted: boolean): 'granted' | 'denied' => (isGranted ? 'granted' : 'denied');
+const toPermissionState = (isGranted: boolean): 'granted' | 'denied' =>
+  isGranted ? 'granted' : 'denied';
 
 const areNotificationsEnabled = async (): Promise<boolean> =>
   (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.AUTHORIZED;
@@ -82,13 +83,13 @@ export const createPermissions = ({ t }: AdapterContext): Permissions => ({
     const canBypassDnd = !(await findChannelIdWithoutBypass());
     const isUnrestricted = status.isIgnoringBatteryOptimizations && !status.isBackgroundRestricted;
     return [
-      { id: 'notifications', state: toState(canNotify) },
-      { id: 'battery', state: toState(isUnrestricted) },
+      { id: 'notifications', state: toPermissionState(canNotify) },
+      { id: 'battery', state: toPermissionState(isUnrestricted) },
       {
         id: 'doNotDisturb',
-        state: status.areAlarmsBlocked ? 'alarmsBlocked' : toState(canBypassDnd),
+        state: status.areAlarmsBlocked ? 'alarmsBlocked' : toPermissionState(canBypassDnd),
       },
-      { id: 'fullScreenAlarm', state: toState(status.canUseFullScreenIntent) },
+      { id: 'fullScreenAlarm', state: toPermissionState(status.canUseFullScreenIntent) },
       { id: 'location', state: await getLocationState() },
     ];
   },
