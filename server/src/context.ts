@@ -15,7 +15,7 @@ export interface ServerContext {
   logger: Logger;
   metrics: Metrics;
   /** One pool per kind of caller, so that no flood of requests can take an SOS's connection. */
-  databases: Record<'integration' | 'guard' | 'signIn', Database>;
+  databases: Record<'integration' | 'guard' | 'handshake' | 'signIn', Database>;
   pinHasher: PinHasher;
   activityTracker: ActivityTracker;
   /** Null when push is off. */

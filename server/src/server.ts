@@ -39,7 +39,8 @@ function createContext(dependencies: ServerDependencies): ServerContext {
   const options = { databaseUrl: config.databaseUrl, timeoutMs: timings.databaseTimeoutMs, logger };
   const databases = {
     integration: createDatabase({ ...options, name: 'integration', maxConnections: 4 }),
-    guard: createDatabase({ ...options, name: 'guard', maxConnections: 6 }),
+    guard: createDatabase({ ...options, name: 'guard', maxConnections: 5 }),
+    handshake: createDatabase({ ...options, name: 'handshake', maxConnections: 1 }),
     signIn: createDatabase({ ...options, name: 'sign-in', maxConnections: 2 }),
   };
   return {

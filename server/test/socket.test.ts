@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
 import { createGuardClient } from './support/api-clients.js';
-import { waitUntil } from './support/async.js';
+import { runConcurrently, waitUntil } from './support/async.js';
 import { test } from './support/fixtures.js';
 import { getBody } from './support/http-client.js';
 import { openSocket } from './support/socket-client.js';
@@ -40,9 +40,9 @@ test('a change during the handshake is sent after the snapshot', async ({
   const connectedSocket = await (await community.createGuard()).connectSocket();
   const socket = await openSocket(server.url);
 
-  const cancelled = await database.holdLocks('LOCK push_devices', [], async () => {
+  const cancelled = await database.holdLocks('LOCK communities', [], async () => {
     socket.sendAuth(guard.token);
-    await database.waitUntilBlocked('push_devices');
+    await database.waitUntilBlocked('FROM communities');
     return connectedSocket.waitForEvent(await getBody(server.integration.cancelSos(sos.id)));
   });
 
@@ -169,19 +169,57 @@ test('a change that the snapshot contains is not sent again', async ({
   server,
   community,
   guard,
+  sos,
 }) => {
   const connectedSocket = await guard.connectSocket();
   const socket = await openSocket(server.url);
 
-  const sos = await database.holdLocks('LOCK push_devices', [], async () => {
+  const movedSos = await database.holdLocks('LOCK communities', [], async () => {
     socket.sendAuth(guard.token);
-    await database.waitUntilBlocked('push_devices');
-    return connectedSocket.waitForEvent(await community.triggerSos());
+    await database.waitUntilBlocked('FROM communities');
+    const update = server.integration.updateLocation(sos.id, { lat: 1, lng: 2, accuracyM: 3 });
+    return connectedSocket.waitForEvent(await getBody(update));
   });
 
-  expect((await socket.waitForMessage('snapshot')).events).toEqual([sos]);
+  expect((await socket.waitForMessage('snapshot')).events).toEqual([movedSos]);
   const laterSos = await socket.waitForEvent(await community.triggerSos());
   expect(socket.getUpdatedEvents()).toEqual([laterSos]);
+});
+
+test('sockets that authenticate together each get their own result', async ({
+  server,
+  guard,
+  sos,
+}) => {
+  const otherGuard = await (await server.createCommunity()).createGuard();
+  const tokens = [guard.token, 'unknown', otherGuard.token, guard.token];
+  const handshakes = await Promise.all(
+    tokens.map(async (token) => ({ token, socket: await openSocket(server.url) }))
+  );
+
+  const results = await Promise.all(
+    handshakes.map(async ({ token, socket }) => {
+      socket.sendAuth(token);
+      return token === 'unknown' ? socket.waitForClose() : socket.waitForMessage('snapshot');
+    })
+  );
+
+  expect(results).toMatchObject([{ events: [sos] }, 4401, { events: [] }, { events: [sos] }]);
+});
+
+test('a socket connects while guard requests hold all of their connections', async ({
+  database,
+  guard,
+  sos,
+}) => {
+  const { polls } = await database.holdLocks('LOCK push_devices', [], async () => {
+    const polls = runConcurrently(20, guard.getSession);
+    await database.waitUntilBlocked('push_devices');
+    expect((await guard.connectSocket()).snapshot.events).toEqual([sos]);
+    return { polls };
+  });
+
+  await polls;
 });
 
 test('a database failure during the handshake closes with 1013', async ({

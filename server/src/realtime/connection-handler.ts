@@ -1,17 +1,13 @@
 import type { EventEmitter } from 'node:events';
 
-import pLimit from 'p-limit';
 import type { RawData } from 'ws';
 
 import type { ServerContext } from '../context.js';
 import { parseJson } from '../lib/json.js';
 import { CLOSE_CODES, type GuardSocket } from './guard-socket.js';
-import { authenticateSocket } from './handshake.js';
+import { createHandshakeQueue } from './handshake.js';
 import { clientMessageSchema } from './schemas.js';
 import type { Subscriptions } from './subscriptions.js';
-
-/** Below the guard pool's size, so that HTTP requests proceed while every phone reconnects. */
-const MAX_CONCURRENT_HANDSHAKES = 4;
 
 function closeUnauthenticatedSocket(socket: GuardSocket): void {
   socket.close(CLOSE_CODES.authTimeout);
@@ -29,7 +25,7 @@ export function createConnectionHandler(
   isListening: () => boolean
 ): (socket: GuardSocket) => void {
   const { timings, logger, activityTracker } = context;
-  const limitConcurrency = pLimit(MAX_CONCURRENT_HANDSHAKES);
+  const enqueueHandshake = createHandshakeQueue(context, subscriptions);
 
   function handleFirstMessage(this: GuardSocket, data: RawData): void {
     clearAuthTimer(this);
@@ -39,12 +35,7 @@ export function createConnectionHandler(
       this.close(CLOSE_CODES.invalidMessage);
       return;
     }
-    limitConcurrency(authenticateSocket, context, subscriptions, this, message.token).catch(
-      (error: unknown) => {
-        logger.warn({ err: error }, 'Socket authentication failed');
-        this.close(CLOSE_CODES.tryAgainLater);
-      }
-    );
+    enqueueHandshake({ socket: this, token: message.token });
   }
 
   function handlePong(this: GuardSocket): void {

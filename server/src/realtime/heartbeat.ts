@@ -7,16 +7,6 @@ import type { Subscriptions } from './subscriptions.js';
 
 const MAX_UNANSWERED_PINGS = 2;
 
-async function refreshOnDutyCounts(
-  { channels }: Subscriptions,
-  database: Queryable
-): Promise<void> {
-  const counts = await countOnDutyByCommunity(database, [...channels.keys()]);
-  for (const [communityId, channel] of channels) {
-    channel.onDutyCount = counts.get(communityId) ?? channel.onDutyCount;
-  }
-}
-
 function pingSocket(socket: GuardSocket): void {
   if (socket.unansweredPingCount >= MAX_UNANSWERED_PINGS) {
     socket.terminate();
@@ -42,7 +32,8 @@ export async function sendHeartbeats(
   database: Queryable
 ): Promise<void> {
   try {
-    await refreshOnDutyCounts(subscriptions, database);
+    const communityIds = [...subscriptions.channels.keys()];
+    subscriptions.updateOnDutyCounts(await countOnDutyByCommunity(database, communityIds));
   } finally {
     await broadcastHeartbeats(subscriptions);
   }

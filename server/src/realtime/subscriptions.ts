@@ -24,14 +24,13 @@ export class Subscriptions {
     return this.#channels;
   }
 
-  addSocket(socket: GuardSocket, session: SessionIdentity): CommunityChannel {
+  addSocket(socket: GuardSocket, session: SessionIdentity): void {
     const { communityId } = session;
     const channel = this.#channels.get(communityId) ?? { sockets: new Set(), onDutyCount: 0 };
     socket.session = session;
     channel.sockets.add(socket);
     this.#channels.set(communityId, channel);
     this.#socketGauge.inc();
-    return channel;
   }
 
   removeSocket(socket: GuardSocket): void {
@@ -45,6 +44,15 @@ export class Subscriptions {
       this.#channels.delete(communityId);
     }
     this.#socketGauge.dec();
+  }
+
+  updateOnDutyCounts(countsByCommunityId: Map<string, number>): void {
+    for (const [communityId, count] of countsByCommunityId) {
+      const channel = this.#channels.get(communityId);
+      if (channel) {
+        channel.onDutyCount = count;
+      }
+    }
   }
 
   getSockets(communityId: string): Iterable<GuardSocket> {

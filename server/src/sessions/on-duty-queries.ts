@@ -1,24 +1,28 @@
 import type { Queryable } from '../db/database.js';
 
-/** The session in `callerIdColumn` always counts: its latest activity may not be written yet. */
-export function countOnDutySql(communityIdColumn: string, callerIdColumn = 'NULL'): string {
+/**
+ * Both parameters are SQL expressions. The sessions in `callerIds` always count, since their latest
+ * activity may not be written yet.
+ */
+export function countOnDutySql(communityId: string, callerIds = 'ARRAY[]::uuid[]'): string {
   return `(
     SELECT count(*)::integer FROM guard_sessions peer
-    WHERE peer.community_id = ${communityIdColumn} AND peer.status = 'active'
-      AND (peer.last_seen_at > now() - interval '90 seconds' OR peer.id = ${callerIdColumn})
+    WHERE peer.community_id = ${communityId} AND peer.status = 'active'
+      AND (peer.last_seen_at > now() - interval '90 seconds' OR peer.id = ANY (${callerIds}))
   )`;
 }
 
 export async function countOnDutyByCommunity(
   database: Queryable,
-  communityIds: string[]
+  communityIds: string[],
+  callerIds: string[] = []
 ): Promise<Map<string, number>> {
   const { rows } = await database.query<{ id: string; count: number }>({
     name: 'count-on-duty-by-community',
     text: `
-      SELECT community.id, ${countOnDutySql('community.id')} AS count
+      SELECT community.id, ${countOnDutySql('community.id', '$2')} AS count
       FROM communities community WHERE community.id = ANY ($1::text[])`,
-    values: [communityIds],
+    values: [communityIds, callerIds],
   });
   return new Map(rows.map(({ id, count }) => [id, count]));
 }

@@ -3,6 +3,8 @@ import { getOnlyRow } from '../db/sql.js';
 import { countOnDutySql } from './on-duty-queries.js';
 import type { SessionEndReason } from './schemas.js';
 
+const SESSION_COLUMNS = 'id, community_id AS "communityId", end_reason AS "endReason"';
+
 const DISPLAY_LABEL = `coalesce(
   session.device_label, (SELECT label FROM guard_pins WHERE id = session.pin_id), 'Guard'
 )`;
@@ -22,7 +24,7 @@ export interface LockedSession extends SessionIdentity, SessionStatus {
   displayLabel: string;
 }
 
-interface SessionDetails extends SessionStatus {
+interface SessionDetails {
   communityName: string;
   deviceLabel: string | null;
   onDutyCount: number;
@@ -53,12 +55,41 @@ export async function findSessionByTokenHash(
 ): Promise<(SessionIdentity & SessionStatus) | undefined> {
   const { rows } = await database.query<SessionIdentity & SessionStatus>({
     name: 'find-session-by-token-hash',
-    text: `
-      SELECT id, community_id AS "communityId", end_reason AS "endReason"
-      FROM guard_sessions WHERE token_hash = $1`,
+    text: `SELECT ${SESSION_COLUMNS} FROM guard_sessions WHERE token_hash = $1`,
     values: [tokenHash],
   });
   return rows[0];
+}
+
+/** Returns one entry per hash, in the same order, with null for an unknown hash. */
+export async function findSessionsByTokenHashes(
+  database: Queryable,
+  tokenHashes: Buffer[]
+): Promise<(SessionIdentity | null)[]> {
+  const { rows } = await database.query<{ session: SessionIdentity | null }>({
+    name: 'find-sessions-by-token-hashes',
+    text: `
+      SELECT (
+        SELECT json_build_object('id', id, 'communityId', community_id)
+        FROM guard_sessions WHERE token_hash = token.hash
+      ) AS session
+      FROM unnest($1::bytea[]) WITH ORDINALITY AS token (hash) ORDER BY ordinality`,
+    values: [tokenHashes],
+  });
+  return rows.map((row) => row.session);
+}
+
+/** Has an entry for each of `sessionIds` that has ended. */
+export async function getEndReasons(
+  database: Queryable,
+  sessionIds: string[]
+): Promise<Map<string, SessionEndReason>> {
+  const { rows } = await database.query<{ id: string; endReason: SessionEndReason }>({
+    name: 'get-end-reasons',
+    text: `SELECT ${SESSION_COLUMNS} FROM guard_sessions WHERE id = ANY ($1) AND status = 'ended'`,
+    values: [sessionIds],
+  });
+  return new Map(rows.map(({ id, endReason }) => [id, endReason]));
 }
 
 export async function getSessionDetails(
@@ -69,10 +100,9 @@ export async function getSessionDetails(
     name: 'get-session-details',
     text: `
       SELECT
-        session.end_reason AS "endReason",
         community.name AS "communityName",
         session.device_label AS "deviceLabel",
-        ${countOnDutySql('session.community_id', 'session.id')} AS "onDutyCount",
+        ${countOnDutySql('session.community_id', 'ARRAY[session.id]')} AS "onDutyCount",
         EXISTS (SELECT FROM push_devices WHERE session_id = $1) AS "hasPushDevice",
         CASE WHEN session.drill_fired_at > now() - interval '60 seconds'
           THEN session.drill_id
@@ -91,9 +121,7 @@ export async function lockSession(
   const result = await transaction.query<LockedSession>({
     name: 'lock-session',
     text: `
-      SELECT
-        id, community_id AS "communityId", end_reason AS "endReason",
-        ${DISPLAY_LABEL} AS "displayLabel"
+      SELECT ${SESSION_COLUMNS}, ${DISPLAY_LABEL} AS "displayLabel"
       FROM guard_sessions session WHERE id = $1
       FOR NO KEY UPDATE`,
     values: [sessionId],

@@ -36,17 +36,33 @@ export async function getEventWithCounts(
   return getEventRow(rows);
 }
 
+function selectActiveEventsSql(communityId: string): string {
+  return `
+    SELECT ${SOS_EVENT_COLUMNS} FROM sos_events event
+    WHERE event.community_id = ${communityId} AND event.status = 'active'
+    ORDER BY event.triggered_at DESC`;
+}
+
 export async function listActiveEvents(
   database: Queryable,
   communityId: string
 ): Promise<SosEvent[]> {
   const { rows } = await database.query<SosEvent>({
     name: 'list-active-events',
-    text: `
-      SELECT ${SOS_EVENT_COLUMNS} FROM sos_events event
-      WHERE event.community_id = $1 AND event.status = 'active'
-      ORDER BY event.triggered_at DESC`,
+    text: selectActiveEventsSql('$1'),
     values: [communityId],
+  });
+  return rows;
+}
+
+export async function listActiveEventsOfCommunities(
+  database: Queryable,
+  communityIds: string[]
+): Promise<SosEvent[]> {
+  const { rows } = await database.query<SosEvent>({
+    name: 'list-active-events-of-communities',
+    text: selectActiveEventsSql('ANY ($1::text[])'),
+    values: [communityIds],
   });
   return rows;
 }
