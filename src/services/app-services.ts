@@ -31,6 +31,7 @@ import { createServerClock, type ServerClock } from './time/server-clock';
 import { createTicker, type Ticker } from './time/ticker';
 import { startAppStoppedWarning } from './warnings/app-stopped-warning';
 import { startOfflineWarning } from './warnings/offline-warning';
+import { startPermissionWarning } from './warnings/permission-warning';
 import { startResponderUpdates } from './warnings/responder-updates';
 import { startUnattendedReminders } from './warnings/unattended-reminders';
 
@@ -111,6 +112,7 @@ export const createAppServices = (platform: Platform, config: AppConfig): AppSer
 
   startOfflineWarning(context);
   startAppStoppedWarning(context);
+  startPermissionWarning(context);
   startUnattendedReminders(context, displayedEvents);
   startResponderUpdates(context, displayedEvents);
 

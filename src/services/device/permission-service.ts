@@ -7,8 +7,9 @@ import type { ServiceContext } from '../context';
 import { createRetryingTask } from '../tasks/retrying-task';
 import { createTimer } from '../tasks/timer';
 
-/** Quick settings change Do Not Disturb and location services without a lifecycle event. */
+// Quick settings and Do Not Disturb schedules change a status without a lifecycle event.
 const FOREGROUND_REFRESH_INTERVAL_MS = 10_000;
+const BACKGROUND_REFRESH_INTERVAL_MS = 60_000;
 
 export interface PermissionService {
   /** Shows the system prompts. Resolves once the device store has the answers. */
@@ -26,7 +27,10 @@ export const startPermissionService = ({ platform, stores }: ServiceContext): Pe
     if (statuses.some((status, index) => !shallow(status, permissions[index]))) {
       stores.device.setState({ permissions: statuses });
     }
-    if (isForeground) refreshTimer.schedule(refreshTask.run, FOREGROUND_REFRESH_INTERVAL_MS);
+    refreshTimer.schedule(
+      refreshTask.run,
+      isForeground ? FOREGROUND_REFRESH_INTERVAL_MS : BACKGROUND_REFRESH_INTERVAL_MS
+    );
   });
   onFieldChange(stores.device, 'isForeground', refreshTask.run);
   refreshTask.run();

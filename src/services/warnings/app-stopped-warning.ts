@@ -10,12 +10,21 @@ const NOTICE_ID = 'app-stopped';
 
 /** A watchdog: the system shows the scheduled notice only if this process stops postponing it. */
 export const startAppStoppedWarning = ({ platform, stores, t }: ServiceContext): void => {
-  const { notifier } = platform;
+  const { clock, notifier } = platform;
   const postponeTimer = createTimer(platform.scheduler);
 
   const isWarningRequired = (): boolean => {
     const { isSignedIn, pushEnabled } = stores.session.getState();
     return isSignedIn && !pushEnabled;
+  };
+
+  /** Displaying the notice resumes a frozen process, which must stay alive before it removes it. */
+  const schedulePostponement = (): void => {
+    const displayTime = clock.getWallTime() + WARNING_DELAY_MS;
+    postponeTimer.schedule(() => {
+      if (clock.getWallTime() < displayTime) scheduleTask.run();
+      else schedulePostponement();
+    }, POSTPONE_INTERVAL_MS);
   };
 
   /** At start-up, the notice is that of the previous process. */
@@ -32,7 +41,7 @@ export const startAppStoppedWarning = ({ platform, stores, t }: ServiceContext):
     const { isForeground, runsInBackground } = stores.device.getState();
     if (hasNotice && !isForeground && !runsInBackground) return;
 
-    postponeTimer.schedule(scheduleTask.run, POSTPONE_INTERVAL_MS);
+    schedulePostponement();
     await notifier.scheduleNotice(
       { id: NOTICE_ID, title: t('appStopped.title'), body: t('appStopped.body'), isAudible: true },
       WARNING_DELAY_MS

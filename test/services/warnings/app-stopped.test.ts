@@ -10,6 +10,12 @@ const getScheduledNotices = (phone: TestPhone) => [
   ...phone.platform.notifier.scheduledNotices.values(),
 ];
 
+const displayScheduledNotices = (phone: TestPhone) => {
+  const { displayedNotices, scheduledNotices } = phone.platform.notifier;
+  for (const [id, { notice }] of scheduledNotices) displayedNotices.set(id, notice);
+  scheduledNotices.clear();
+};
+
 describe('the app-stopped warning', () => {
   it('is scheduled, audible, at sign-in', async () => {
     const phone = await community.addPhone();
@@ -41,6 +47,21 @@ describe('the app-stopped warning', () => {
     await community.advanceTime(5 * MINUTE_MS);
 
     expect(getScheduledNotices(phone)[0]?.dueTime).toBeGreaterThan(6 * MINUTE_MS);
+  });
+
+  it('stays displayed until a process that was frozen has run for another minute', async () => {
+    const phone = await community.addGuard();
+    await phone.setForeground(false);
+    await community.advanceTime(MINUTE_MS - 1);
+
+    // Only the wall clock moves while the process is frozen.
+    phone.device.clockOffsetMs = 2 * MINUTE_MS;
+    displayScheduledNotices(phone);
+
+    await community.advanceTime(MINUTE_MS);
+    expect(getDisplayedNotices(phone)).toHaveLength(1);
+    await community.advanceTime(1);
+    expect(getDisplayedNotices(phone)).toEqual([]);
   });
 
   it('is scheduled again after a failure', async () => {
@@ -93,9 +114,7 @@ describe('in the background, where Android refuses to start the duty service', (
 
   const setUpDisplayedWarning = async () => {
     const phone = await community.addGuard();
-    const { displayedNotices, scheduledNotices } = phone.platform.notifier;
-    for (const [id, { notice }] of scheduledNotices) displayedNotices.set(id, notice);
-    scheduledNotices.clear();
+    displayScheduledNotices(phone);
     await phone.restart(refuseDutyService);
     return phone;
   };
