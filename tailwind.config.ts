@@ -4,11 +4,11 @@ import type { Config } from 'tailwindcss';
 import { FONT_FAMILIES, PALETTES, TEXT_SIZES } from './src/lib/theme';
 
 const config: Config = {
-  content: { relative: true, files: ['./src/{app,components}/**/*.tsx'] },
+  content: [`${__dirname}/src/{app,components}/**/*.tsx`],
   darkMode: 'class',
   presets: [nativewindPreset],
   theme: {
-    // ThemeProvider sets these variables for the active colour scheme.
+    // ColorSchemeScope sets these variables for the active colour scheme.
     colors: Object.fromEntries(
       Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])
     ),

@@ -1,5 +1,6 @@
 // The browser preview: the real screens and services, with stand-ins for the phone.
 import './preview/preview.css';
+import './preview/text-input-polyfill';
 
 import { registerApp } from '@/register-app';
 import { createAppServices } from '@/services/app-services';

@@ -12,6 +12,5 @@ config.cacheVersion = process.env.EXPO_PUBLIC_API_PORT ?? config.cacheVersion;
 
 module.exports = withNativeWind(config, {
   input: path.join(appRoot, 'global.css'),
-  configPath: path.join(appRoot, 'tailwind.config.ts'),
   disableTypeScriptGeneration: true,
 });

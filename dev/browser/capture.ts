@@ -61,6 +61,7 @@ export const createScreenCapture = async (
         width,
         height: options?.hasKeyboard ? height - keyboardHeight : height,
       });
+      await waitForStableLayout(page);
       await page.emulateMedia({ colorScheme });
       await page.evaluate((scale) => window.preview.setFontScale(scale), fontScale);
       await waitForStableLayout(page);

@@ -9,7 +9,7 @@ import { createPhone, type Phone } from './phone';
 import { LONG_TEXT, type SampleText, TYPICAL_TEXT } from './sample-text';
 
 /** Chromium's own log of the requests that tests cause to fail. */
-const EXPECTED_NETWORK_ERROR = /ERR_INTERNET_DISCONNECTED|responded with a status of (401|404)/;
+const EXPECTED_NETWORK_ERROR = /ERR_INTERNET_DISCONNECTED|responded with a status of (401|404|409)/;
 
 export interface PreviewOptions {
   hasLongText: boolean;

@@ -1,14 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 700;
-/** The narrowest window in which a row holds an icon, text and a button at a font scale of 1. */
-const MIN_ROW_WIDTH = 280;
+/** These widths are in points at a font scale of 1. */
+const MIN_REGULAR_WIDTH = 340;
+const MIN_ROW_WIDTH = 270;
+
+const useScaledWidth = (): number => {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+};
 
 /** Whether the window is so short that decoration must shrink to keep the actions visible. */
 export const useIsCompact = (): boolean => useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 
+/** Whether rows must drop their decorative icons to leave room for the text. */
+export const useIsNarrow = (): boolean => useScaledWidth() < MIN_REGULAR_WIDTH;
+
 /** Whether the system font scale is so large, for this window, that rows must become columns. */
-export const useIsLargeText = (): boolean => {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_ROW_WIDTH;
-};
+export const useIsLargeText = (): boolean => useScaledWidth() < MIN_ROW_WIDTH;

@@ -8,7 +8,6 @@ const SCHEME_INDEPENDENT_COLORS = {
   arrived: '#2A7948',
   'on-fill': '#FFFFFF',
   'own-position': '#3B82F6',
-  'unselected-pin': '#EA8A0C',
   'closed-pin': '#64748B',
 };
 

@@ -8,7 +8,8 @@ import { createAppServices } from '@/services/app-services';
 import { mergeEvents } from '@/stores/sos/transitions';
 
 import { createFakePlatform, type PhoneOs } from '../../dev/fakes/platform';
-import { getPastTimestamp, OWN_POSITION, OWN_SESSION_ID, START_TIME } from './fixtures';
+import { createVirtualTime } from '../harness/virtual-time';
+import { getPastTimestamp, OWN_POSITION, OWN_SESSION_ID } from './fixtures';
 import { renderApp } from './render-app';
 import { StubMap } from './stub-map';
 
@@ -40,8 +41,16 @@ const mockApiClient = (responses: PhoneOptions['responses']) => {
   } as ApiClient);
 };
 
+// The services use virtual time, since `renderRouter` discards Jest's pending timers.
+let virtualTime = createVirtualTime();
+
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
 export const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+  act(async () => {
+    await virtualTime.advance(durationMs, flushPromises);
+    jest.advanceTimersByTime(durationMs);
+  });
 
 /** Runs `update`, then the promises and renders that it causes. */
 export const applyUpdate = async (update: () => void) => {
@@ -68,12 +77,13 @@ export const renderPhone = async ({
   responses,
   url,
 }: PhoneOptions = {}) => {
-  jest.useFakeTimers({ now: START_TIME });
+  jest.useFakeTimers();
+  virtualTime = createVirtualTime();
   mockApiClient(responses);
-  const platform = createFakePlatform({ os, MapView });
+  const platform = createFakePlatform({ os, MapView, ...virtualTime });
   const services = createAppServices(platform, { apiUrl: 'http://localhost', appVersion: '1.2.3' });
   const { stores } = services;
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   if (isSignedIn) {
     stores.preferences.setState({ deviceLabel: 'Gate 2' });
@@ -87,7 +97,7 @@ export const renderPhone = async ({
     stores.connection.setState({ status: 'online', onDutyCount: 4 });
     stores.alarmHistory.setState({ acknowledgedSosIds: events.map(({ id }) => id) });
     stores.sos.setState((state) => mergeEvents(state, [...events, ...alarmEvents]));
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
     platform.locationProvider.emitFix(OWN_POSITION);
   }
 

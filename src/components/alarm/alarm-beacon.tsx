@@ -16,11 +16,11 @@ const MIN_PULSE_SCALE = 0.84;
 
 /** Reanimated skips the animation, and leaves the rings at full size, under reduced motion. */
 const PulseRings = (): ReactNode => {
-  const scale = useSharedValue(MIN_PULSE_SCALE);
+  const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    scale.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    scale.set(withRepeat(withTiming(MIN_PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true));
   }, [scale]);
 
   return (

@@ -59,7 +59,7 @@ export const AlarmHeading = ({ personName, event }: AlarmHeadingProps): ReactNod
         role="heading"
         size={getNameSize(personName, isCompact)}
         weight="bold"
-        numberOfLines={4}
+        numberOfLines={5}
       >
         {personName}
       </Text>

@@ -13,18 +13,19 @@ import { getPersonMarker } from '@/lib/map-markers';
 
 import { SosCard } from './sos-card';
 
-const MIN_UNCOVERED_HEIGHT = 200;
+const MIN_UNCOVERED_HEIGHT = 180;
+const TOP_INSET = 24;
 
 /** The active events as pins, with the card of the selected one, at first the newest. */
 export const AlertMap = (): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const paddingBottom = useBottomPadding();
+  const bottomPadding = useBottomPadding();
   const events = useActiveEvents();
   const [selectedSosId, setSelectedSosId] = useState<string | null>(null);
-  const [coveredHeight, setCoveredHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
 
-  const markers = events.flatMap((event) => getPersonMarker(event, colors['unselected-pin']) ?? []);
+  const markers = events.flatMap((event) => getPersonMarker(event, colors.sos) ?? []);
   const selectedMarker = markers.find(({ id }) => id === selectedSosId) ?? markers[0];
   const unlocatedCount = events.length - markers.length;
   const unlocatedText = t('map.unlocatedCount', { count: unlocatedCount });
@@ -33,18 +34,24 @@ export const AlertMap = (): ReactNode => {
     return <EmptyState icon={MapPinOff} title={t('location.unknown')} body={unlocatedText} />;
   }
 
+  const coveredHeight = cardHeight + bottomPadding;
+  // Only the selected pin has an accuracy circle.
+  const otherMarkers = markers
+    .filter((marker) => marker !== selectedMarker)
+    .map((marker) => ({ ...marker, accuracyM: null }));
+
   return (
     <View className="grow" style={{ minHeight: coveredHeight + MIN_UNCOVERED_HEIGHT }}>
       <EventMap
-        mainMarker={{ ...selectedMarker, color: colors.sos }}
-        otherMarkers={markers.filter((marker) => marker !== selectedMarker)}
-        insets={{ top: 0, bottom: coveredHeight }}
+        mainMarker={selectedMarker}
+        otherMarkers={otherMarkers}
+        insets={{ top: TOP_INSET, bottom: coveredHeight }}
         onMarkerPress={({ id }) => setSelectedSosId(id)}
       />
       <View
-        className="absolute bottom-0 left-4 right-4 gap-2"
-        style={{ paddingBottom }}
-        onLayout={({ nativeEvent }) => setCoveredHeight(nativeEvent.layout.height)}
+        className="absolute left-4 right-4 gap-2"
+        style={{ bottom: bottomPadding }}
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
         {unlocatedCount > 0 && <Banner tone="warning" icon={MapPinOff} title={unlocatedText} />}
         <SosCard sosId={selectedMarker.id} />

@@ -27,7 +27,12 @@ export const DutyHeader = (): ReactNode => {
   return (
     <View className="flex-row items-center gap-2 px-4 pb-3 pt-2">
       <View className="flex-1 gap-1">
-        <Text role="heading" size={isCompact ? 'button-lg' : '2xl'} weight="bold" numberOfLines={2}>
+        <Text
+          role="heading"
+          size={isCompact ? 'button-lg' : '2xl'}
+          weight="bold"
+          numberOfLines={isCompact ? 1 : 2}
+        >
           {communityName}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -48,7 +48,13 @@ export const SosCard = ({ sosId }: SosCardProps): ReactNode => {
     >
       <View className={cn(!isLargeText && 'flex-row items-center gap-2')}>
         {!isLargeText && <Icon as={Siren} color={isUnattended ? 'on-fill' : 'error'} size={22} />}
-        <Text size="xl" weight="bold" color={color} numberOfLines={3} className="shrink grow">
+        <Text
+          size="xl"
+          weight="bold"
+          color={color}
+          numberOfLines={3}
+          className={cn(!isLargeText && 'flex-1')}
+        >
           {event.personName}
         </Text>
         <AgeText

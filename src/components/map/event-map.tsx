@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +11,20 @@ import { useTheme } from '@/hooks/use-theme';
 import { getMapBounds } from '@/lib/map-bounds';
 import type { MapMarker, MapViewProps } from '@/platform/map-view';
 
-import { MapErrorBoundary } from './map-error-boundary';
+import { ErrorBoundary } from '@/components/common/error-boundary';
 import { NoMapPanel } from './no-map-panel';
 
-const NO_INSETS = { top: 0, bottom: 0 };
+/** A pin extends above its coordinates. */
+const DEFAULT_INSETS = { top: 12, bottom: 0 };
 
 interface EventMapProps extends Partial<
-  Pick<MapViewProps, 'colorScheme' | 'insets' | 'isInteractive' | 'onMarkerPress'>
+  Pick<MapViewProps, 'insets' | 'isInteractive' | 'onMarkerPress'>
 > {
   /** The person whom the no-map panel points to. */
   mainMarker: MapMarker;
   otherMarkers?: MapMarker[];
+  /** Without it, the map fills its parent. */
+  height?: number;
   /** A control for the top left corner. */
   cornerControl?: ReactNode;
 }
@@ -30,19 +34,26 @@ export const EventMap = ({
   mainMarker,
   otherMarkers = [],
   cornerControl,
-  colorScheme,
-  insets = NO_INSETS,
+  height,
+  insets = DEFAULT_INSETS,
   isInteractive = true,
   onMarkerPress,
 }: EventMapProps): ReactNode => {
   const { t } = useTranslation();
   const { MapView } = useServices().platform;
-  const theme = useTheme();
+  const { colorScheme } = useTheme();
   const ownPosition = useAppStore('location', (state) => state.position);
   const [isFollowing, setIsFollowing] = useState(true);
 
+  const containerClassName = cn('flex-row bg-muted', height === undefined && 'grow');
   const noMapPanel = (
-    <NoMapPanel marker={mainMarker} insets={insets} cornerControl={cornerControl} />
+    <View
+      className={containerClassName}
+      style={{ minHeight: height, paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      {cornerControl ? <View className="pl-4 pt-2">{cornerControl}</View> : null}
+      <NoMapPanel marker={mainMarker} isShort={height !== undefined} />
+    </View>
   );
   if (!MapView) return noMapPanel;
 
@@ -52,8 +63,8 @@ export const EventMap = ({
   const guardPositions = getPositions('responder').concat(ownPosition ?? []);
 
   return (
-    <MapErrorBoundary fallback={noMapPanel}>
-      <View className="flex-1 bg-muted">
+    <ErrorBoundary fallback={noMapPanel}>
+      <View className={containerClassName} style={{ height }}>
         <MapView
           markers={markers}
           ownPosition={ownPosition}
@@ -61,7 +72,7 @@ export const EventMap = ({
           isFollowing={isFollowing}
           insets={insets}
           isInteractive={isInteractive}
-          colorScheme={colorScheme ?? theme.colorScheme}
+          colorScheme={colorScheme}
           onPan={() => setIsFollowing(false)}
           onMarkerPress={onMarkerPress}
         />
@@ -78,6 +89,6 @@ export const EventMap = ({
           </View>
         )}
       </View>
-    </MapErrorBoundary>
+    </ErrorBoundary>
   );
 };

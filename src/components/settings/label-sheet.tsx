@@ -34,6 +34,7 @@ export const LabelSheet = ({ form, onClose }: LabelSheetProps): ReactNode => {
   return (
     <Sheet title={t('guardLabel.title')} description={t('guardLabel.audience')} onClose={onClose}>
       <TextField
+        isInSheet
         control={form.control}
         name="label"
         icon={Tag}

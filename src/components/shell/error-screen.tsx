@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,12 @@ export const ErrorScreen = ({ retry }: ErrorBoundaryProps): ReactNode => {
   const { t } = useTranslation();
   useAnnouncement(t('error.title'));
 
+  // A retry alone would reopen the failing route if a link had opened it.
+  const restartNavigation = (): void => {
+    router.replace('/');
+    void retry();
+  };
+
   return (
     <Screen>
       <FullScreenMessage
@@ -20,7 +26,7 @@ export const ErrorScreen = ({ retry }: ErrorBoundaryProps): ReactNode => {
         title={t('error.title')}
         body={t('error.body')}
       >
-        <Button label={t('common.tryAgain')} onPress={() => void retry()} />
+        <Button label={t('common.tryAgain')} onPress={restartNavigation} />
       </FullScreenMessage>
     </Screen>
   );

@@ -1,14 +1,11 @@
-import { colorScheme as nativeColorScheme, vars } from 'nativewind';
+import { colorScheme as nativeColorScheme } from 'nativewind';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 
+import { ColorSchemeScope } from '@/components/ui/color-scheme-scope';
 import { useAppStore } from '@/hooks/use-app-store';
-import { ColorSchemeContext } from '@/hooks/use-theme';
-import { PALETTES } from '@/lib/theme';
 
-const CSS_VARIABLES = { light: vars(PALETTES.light), dark: vars(PALETTES.dark) };
-
-/** Provides the palette both as CSS variables, for class names, and through `useTheme`. */
+/** Follows the system's colour scheme unless the guard chose one in Settings. */
 export const ThemeProvider = ({ children }: PropsWithChildren): ReactNode => {
   const preference = useAppStore('preferences', (state) => state.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -18,10 +15,8 @@ export const ThemeProvider = ({ children }: PropsWithChildren): ReactNode => {
   useEffect(() => nativeColorScheme.set(preference), [preference]);
 
   return (
-    <ColorSchemeContext value={colorScheme}>
-      <View className="flex-1 bg-page" style={CSS_VARIABLES[colorScheme]}>
-        {children}
-      </View>
-    </ColorSchemeContext>
+    <ColorSchemeScope colorScheme={colorScheme} className="flex-1 bg-page">
+      {children}
+    </ColorSchemeScope>
   );
 };

@@ -18,13 +18,12 @@ interface CountdownBannerProps {
 const CountdownBanner = ({ type, retryTime }: CountdownBannerProps): ReactNode => {
   const { t } = useTranslation();
   const countdown = useCountdown(retryTime);
-  if (countdown === null) return null;
   return (
     <Banner
       tone="warning"
       icon={Lock}
       title={t(`signIn.${type}`)}
-      body={t(`signIn.${type}Body`, { countdown })}
+      body={countdown === null ? t('signIn.retryNow') : t(`signIn.${type}Body`, { countdown })}
     />
   );
 };

@@ -3,13 +3,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Footer } from '@/components/common/footer';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
-import { KeyboardAvoider } from '@/components/ui/keyboard-avoider';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useAppStore } from '@/hooks/use-app-store';
@@ -55,7 +54,7 @@ export const SignInScreen = (): ReactNode => {
   };
 
   return (
-    <KeyboardAvoider>
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <Screen>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -105,6 +104,6 @@ export const SignInScreen = (): ReactNode => {
           />
         </Footer>
       </Screen>
-    </KeyboardAvoider>
+    </KeyboardAvoidingView>
   );
 };

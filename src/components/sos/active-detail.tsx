@@ -25,13 +25,20 @@ interface ActiveDetailProps {
 export const ActiveDetail = ({ event }: ActiveDetailProps): ReactNode => {
   const { t } = useTranslation();
   const formatTime = useClockTimeFormatter();
-  const isStacked = useIsLargeText() || event.personName.length > MAX_INLINE_NAME_LENGTH;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || event.personName.length > MAX_INLINE_NAME_LENGTH;
   const triggerText = t('sos.triggeredAt', { time: formatTime(Date.parse(event.triggeredAt)) });
 
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 py-3">
-      <View className={cn('gap-2', !isStacked && 'flex-row items-center')}>
-        <View className="shrink grow">
+      <View
+        className={cn(
+          'gap-2',
+          !isStacked && 'flex-row items-center',
+          isLargeText && 'flex-col-reverse'
+        )}
+      >
+        <View className={cn(!isStacked && 'flex-1')}>
           <Text role="heading" size={isStacked ? 'xl' : '2xl'} weight="bold">
             {event.personName}
           </Text>

@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -15,6 +16,7 @@ import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import { useUnsentActions } from '@/hooks/use-events';
 import { useClockTimeFormatter } from '@/hooks/use-time';
+import { useIsLargeText } from '@/hooks/use-window-class';
 import { formatDuration, joinParts } from '@/lib/formatting';
 import { getClosureTime, SOS_FLAGS } from '@/lib/sos-rules';
 import { getClosureText } from '@/lib/sos-text';
@@ -29,6 +31,7 @@ interface ClosedDetailProps {
 export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
   const { t } = useTranslation();
   const formatTime = useClockTimeFormatter();
+  const isLargeText = useIsLargeText();
   const isUnsent = useUnsentActions(event.id).some(({ type }) => type === 'resolve');
 
   const isResolved = event.status === 'resolved';
@@ -42,28 +45,30 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
   return (
     <>
       <ScrollView contentContainerClassName="gap-3 px-4 py-3">
-        <View>
-          <Text role="heading" size="2xl" weight="bold">
-            {event.personName}
-          </Text>
-          <Text size="sm" color="secondary">
-            {timeSummary}
-          </Text>
-        </View>
-        {isUnsent && (
+        <View className={cn('gap-3', isLargeText && 'flex-col-reverse')}>
+          <View>
+            <Text role="heading" size="2xl" weight="bold">
+              {event.personName}
+            </Text>
+            <Text size="sm" color="secondary">
+              {timeSummary}
+            </Text>
+          </View>
+          {isUnsent && (
+            <Banner
+              tone="warning"
+              icon={CloudOff}
+              title={t('actions.unsent')}
+              body={t('closure.unsentBody')}
+            />
+          )}
           <Banner
-            tone="warning"
-            icon={CloudOff}
-            title={t('actions.unsent')}
-            body={t('closure.unsentBody')}
+            tone={isResolved ? 'success' : 'neutral'}
+            icon={isResolved ? CircleCheck : CircleX}
+            title={getClosureText(t, event)}
+            body={event.resolveNote}
           />
-        )}
-        <Banner
-          tone={isResolved ? 'success' : 'neutral'}
-          icon={isResolved ? CircleCheck : CircleX}
-          title={getClosureText(t, event)}
-          body={event.resolveNote}
-        />
+        </View>
         {(flags.length > 0 || event.locationDescription !== null) && (
           <View className="flex-row flex-wrap gap-1.5">
             {flags.map((flag) => (

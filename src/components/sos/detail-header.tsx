@@ -33,14 +33,13 @@ export const DetailHeader = ({ event }: DetailHeaderProps): ReactNode => {
   return (
     <>
       {marker ? (
-        <View style={{ minHeight: top + height * MAP_HEIGHT_RATIO }}>
-          <EventMap
-            mainMarker={marker}
-            otherMarkers={isActive ? getResponderMarkers(event, sessionId, colors.arrived) : []}
-            insets={{ top, bottom: 0 }}
-            cornerControl={<BackButton />}
-          />
-        </View>
+        <EventMap
+          height={top + height * MAP_HEIGHT_RATIO}
+          mainMarker={marker}
+          otherMarkers={isActive ? getResponderMarkers(event, sessionId, colors.arrived) : []}
+          insets={{ top, bottom: 0 }}
+          cornerControl={<BackButton />}
+        />
       ) : (
         <View style={{ paddingTop: top }}>
           <ScreenHeader title={t('sos.title')} />

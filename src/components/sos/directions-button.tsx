@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
+import { useIsNarrow } from '@/hooks/use-window-class';
 
 interface DirectionsButtonProps {
   sosId: string;
@@ -13,6 +14,7 @@ interface DirectionsButtonProps {
 export const DirectionsButton = ({ sosId }: DirectionsButtonProps): ReactNode => {
   const { t } = useTranslation();
   const services = useServices();
+  const isNarrow = useIsNarrow();
   const showToast = useToast();
   const [isOpening, setIsOpening] = useState(false);
 
@@ -30,7 +32,7 @@ export const DirectionsButton = ({ sosId }: DirectionsButtonProps): ReactNode =>
   return (
     <Button
       size="sm"
-      icon={Navigation}
+      icon={isNarrow ? undefined : Navigation}
       label={t('sos.directions')}
       isBusy={isOpening}
       onPress={() => void openDirections()}

@@ -52,6 +52,7 @@ export const ResolveSheet = ({ event, onClose }: ResolveSheetProps): ReactNode =
         <Banner tone="warning" icon={TriangleAlert} title={t('resolve.nobodyArrived')} />
       )}
       <TextField
+        isInSheet
         isMultiline
         control={control}
         name="note"

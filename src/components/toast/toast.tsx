@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ToastMessage } from '@/hooks/use-toast';
+import { useIsNarrow } from '@/hooks/use-window-class';
 
 interface ToastProps extends ToastMessage {
   onDismiss: () => void;
@@ -20,6 +21,7 @@ interface ToastProps extends ToastMessage {
 
 export const Toast = ({ title, body, onDismiss, queuedCount = 0 }: ToastProps): ReactNode => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   useAnnouncement(`${title}. ${body}`);
 
@@ -27,10 +29,12 @@ export const Toast = ({ title, body, onDismiss, queuedCount = 0 }: ToastProps): 
     <View className="absolute left-3 right-3" style={{ top: insets.top + 4 }}>
       <Animated.View entering={FadeInUp}>
         <View className="flex-row items-start rounded-xl bg-primary pl-3.5">
-          <View className="pt-3.5">
-            <Icon as={CircleAlert} color="on-primary" />
-          </View>
-          <ScrollView className="max-h-52 flex-1" contentContainerClassName="py-3.5 pl-3">
+          {!isNarrow && (
+            <View className="pr-3 pt-3.5">
+              <Icon as={CircleAlert} color="on-primary" />
+            </View>
+          )}
+          <ScrollView className="max-h-64 flex-1" contentContainerClassName="py-3.5">
             <View accessible role="alert" className="gap-0.5">
               <Text size="label" weight="semibold" color="on-primary">
                 {title}

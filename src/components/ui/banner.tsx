@@ -31,7 +31,7 @@ export const Banner = ({ icon, title, tone, action, body }: BannerProps): ReactN
       className={cn('gap-3 rounded-xl px-3.5 py-2.5', !isLargeText && 'flex-row items-center')}
     >
       {!isLargeText && <Icon as={icon} color={color} />}
-      <View accessible role="alert" className="shrink grow">
+      <View accessible role="alert" className={cn(!isLargeText && 'flex-1')}>
         <Text size="sm" weight="semibold" color={color}>
           {title}
         </Text>

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/use-window-class';
+import { useIsLargeText, useIsNarrow } from '@/hooks/use-window-class';
 import type { Tone } from '@/lib/theme';
 
 import { Icon } from './icon';
@@ -36,9 +36,10 @@ export const ListRow = ({
   onPress,
 }: ListRowProps): ReactNode => {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const content = (
     <>
-      {!isLargeText && <IconCircle icon={icon} tone={tone} />}
+      {!isNarrow && <IconCircle icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text weight="semibold">{title}</Text>
         {description ? (

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 interface OverlayHostProps {
   overlay: ReactNode;
@@ -23,7 +23,7 @@ export const OverlayHost = ({ overlay, children }: OverlayHostProps): ReactNode 
         {children}
       </View>
       {hasOverlay && (
-        <View collapsable={false} className="absolute inset-0">
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
           {overlay}
         </View>
       )}

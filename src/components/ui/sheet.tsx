@@ -12,7 +12,6 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTheme } from '@/hooks/use-theme';
 
-import { KeyboardAvoider } from './keyboard-avoider';
 import { Text } from './text';
 
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
@@ -34,31 +33,31 @@ export const Sheet = ({ title, onClose, children, description }: SheetProps): Re
   useBackHandler(onClose, useIsFocused());
 
   return (
-    <KeyboardAvoider>
-      <View className="flex-1" onAccessibilityEscape={onClose}>
-        <BottomSheet
-          // VoiceOver cannot reach the children of an accessible view.
-          accessible={false}
-          enablePanDownToClose
-          topInset={insets.top}
-          backdropComponent={Backdrop}
-          backgroundStyle={{ backgroundColor: colors.card, borderRadius: 24 }}
-          handleIndicatorStyle={{ backgroundColor: colors['control-outline'], width: 56 }}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-4 pt-2" style={{ paddingBottom }}>
-              <View className="gap-1.5">
-                <Text role="heading" size="xl" weight="bold" numberOfLines={3}>
-                  {title}
-                </Text>
-                {description ? <Text color="secondary">{description}</Text> : null}
-              </View>
-              {children}
+    <View className="flex-1" onAccessibilityEscape={onClose}>
+      <BottomSheet
+        // VoiceOver cannot reach the children of an accessible view.
+        accessible={false}
+        enableBlurKeyboardOnGesture
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        backdropComponent={Backdrop}
+        backgroundStyle={{ backgroundColor: colors.card, borderRadius: 24 }}
+        handleIndicatorStyle={{ backgroundColor: colors['control-outline'], width: 56 }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-4 pt-2" style={{ paddingBottom }}>
+            <View className="gap-1.5">
+              <Text role="heading" size="xl" weight="bold" numberOfLines={3}>
+                {title}
+              </Text>
+              {description ? <Text color="secondary">{description}</Text> : null}
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </KeyboardAvoider>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 };

@@ -1,4 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import {
@@ -8,13 +9,26 @@ import {
   useController,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
-import { TEXT_SIZES } from '@/lib/theme';
+import { FONT_FAMILIES, TEXT_SIZES } from '@/lib/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
+
+// NativeWind does not map `className` on BottomSheetTextInput.
+const styles = StyleSheet.create({
+  // A line height would misalign the text of a single-line input on iOS.
+  input: {
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_SIZES.base.fontSize,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
+  },
+  singleLine: { flex: 1, minHeight: 50, minWidth: 0, textAlignVertical: 'center' },
+  multiline: { maxHeight: 144, minHeight: 80, textAlignVertical: 'top' },
+});
 
 interface TextFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -23,6 +37,8 @@ interface TextFieldProps<Values extends FieldValues> {
   maxLength: number;
   placeholder: string;
   icon?: LucideIcon;
+  /** Makes the surrounding `Sheet` move above the keyboard. */
+  isInSheet?: boolean;
   isMultiline?: boolean;
   onSubmit?: () => void;
 }
@@ -35,6 +51,7 @@ export const TextField = <Values extends FieldValues>({
   maxLength,
   placeholder,
   icon,
+  isInSheet = false,
   isMultiline = false,
   onSubmit,
 }: TextFieldProps<Values>): ReactNode => {
@@ -43,6 +60,7 @@ export const TextField = <Values extends FieldValues>({
   const { field } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const value: string = field.value;
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
   return (
     <View
@@ -53,14 +71,13 @@ export const TextField = <Values extends FieldValues>({
       )}
     >
       {icon && <Icon as={icon} color="secondary" />}
-      <TextInput
+      <Input
         aria-label={label}
-        className={cn(
-          'py-3 font-inter-regular',
-          isMultiline ? 'max-h-36 min-h-20' : 'min-h-[50px] min-w-0 flex-1'
-        )}
-        // No `text-base`: a line height misaligns the text of a single-line input on iOS.
-        style={{ color: colors.foreground, fontSize: TEXT_SIZES.base.fontSize }}
+        style={[
+          styles.input,
+          isMultiline ? styles.multiline : styles.singleLine,
+          { color: colors.foreground },
+        ]}
         maxFontSizeMultiplier={TEXT_SIZES.base.maxScale}
         maxLength={maxLength}
         multiline={isMultiline}

@@ -1,19 +1,19 @@
 import { Component, type ReactNode } from 'react';
 
-interface MapErrorBoundaryProps {
+interface ErrorBoundaryProps {
   fallback: ReactNode;
   children: ReactNode;
 }
 
-interface MapErrorBoundaryState {
+interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Keeps an error in the map from unmounting the Alarm screen or the detail around it. */
-export class MapErrorBoundary extends Component<MapErrorBoundaryProps, MapErrorBoundaryState> {
+/** Shows `fallback` once `children` fail to render, so that the rest of the screen survives. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state = { hasError: false };
 
-  static getDerivedStateFromError(): MapErrorBoundaryState {
+  static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
   }
 

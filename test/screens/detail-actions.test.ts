@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createCancelledEvent, createEvent, createResponder, OWN_SESSION_ID } from './fixtures';
+import { advanceTime, getButton, pressButton, queryButton, renderDetail } from './render-phone';
+
+const respondingEvent = createEvent({
+  responders: [createResponder({ sessionId: OWN_SESSION_ID, label: 'Gate 2' })],
+});
+
+const toggleFlag = async (name: string) => {
+  fireEvent.press(screen.getByRole('switch', { name }));
+  await advanceTime(0);
+};
+
+describe('responding', () => {
+  it("offers Arrived and Withdraw after I'm responding", async () => {
+    await renderDetail(createEvent());
+    await pressButton("I'm responding");
+    expect(screen.getByText('Responding · 324 m')).toBeVisible();
+    expect(getButton('Arrived')).toBeVisible();
+    expect(getButton('Withdraw')).toBeVisible();
+  });
+
+  it('disables Arrived for the duration of a double tap', async () => {
+    await renderDetail(createEvent());
+    await pressButton("I'm responding");
+    expect(getButton('Arrived')).toBeDisabled();
+    await advanceTime(700);
+    expect(getButton('Arrived')).toBeEnabled();
+  });
+
+  it("offers I'm responding again after Withdraw", async () => {
+    await renderDetail(respondingEvent);
+    await pressButton('Withdraw');
+    expect(getButton("I'm responding")).toBeVisible();
+  });
+
+  it('offers only Resolve after Arrived', async () => {
+    await renderDetail(respondingEvent);
+    await pressButton('Arrived');
+    expect(queryButton(/Arrived|Withdraw|responding/)).toBeNull();
+    expect(getButton('Resolve')).toBeVisible();
+  });
+
+  it('opens the permission gate when location is denied', async () => {
+    const phone = await renderDetail(createEvent());
+    await phone.setPermissions({ id: 'location', state: 'denied' });
+    await pressButton("I'm responding");
+    expect(phone.getPathname()).toBe('/permissions');
+  });
+});
+
+describe('flags', () => {
+  it.each(['Medical needed', 'Police needed'])(
+    'checks %s and marks it as not sent',
+    async (name) => {
+      await renderDetail(createEvent());
+      await toggleFlag(name);
+      expect(screen.getByRole('switch', { name })).toBeChecked();
+      expect(screen.getByText(`${name}: not sent yet`)).toBeVisible();
+    }
+  );
+
+  it('clears a raised flag', async () => {
+    await renderDetail(createEvent({ medicalNeeded: true }));
+    await toggleFlag('Medical needed');
+    expect(screen.getByRole('switch', { name: 'Medical needed' })).not.toBeChecked();
+  });
+
+  it('removes the mark once the server confirms', async () => {
+    const responses = {
+      'PATCH /sos/sos-1/flags': async () => createEvent({ version: 2, policeNeeded: true }),
+    };
+    await renderDetail(createEvent(), { responses });
+    await toggleFlag('Police needed');
+    expect(screen.queryByText(/not sent yet/)).toBeNull();
+  });
+
+  it('counts several unsent actions', async () => {
+    await renderDetail(createEvent());
+    await toggleFlag('Medical needed');
+    await toggleFlag('Police needed');
+    expect(screen.getByText('2 actions not sent yet')).toBeVisible();
+  });
+
+  it('says that a flag calls nobody', async () => {
+    await renderDetail(createEvent());
+    expect(screen.getByText(/Calls nobody/)).toBeVisible();
+  });
+});
+
+describe('resolving', () => {
+  const renderResolveSheet = async (event = createEvent()) => {
+    const phone = await renderDetail(event);
+    await pressButton('Resolve');
+    return phone;
+  };
+
+  it('warns that nobody has arrived', async () => {
+    await renderResolveSheet();
+    expect(screen.getByText('Nobody has arrived yet')).toBeVisible();
+  });
+
+  it('does not warn after an arrival', async () => {
+    await renderResolveSheet(createEvent({ responders: [createResponder({ state: 'arrived' })] }));
+    expect(screen.queryByText('Nobody has arrived yet')).toBeNull();
+  });
+
+  it('limits the note to 200 characters', async () => {
+    await renderResolveSheet();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'All clear');
+    expect(screen.getByText('9/200')).toBeVisible();
+    expect(screen.getByLabelText('Note')).toHaveProp('maxLength', 200);
+  });
+
+  it('queues nothing on Keep active', async () => {
+    const phone = await renderResolveSheet();
+    await pressButton('Keep active');
+    expect(phone.stores.actionQueue.getState().actions).toEqual([]);
+  });
+
+  it('shows the resolution and its note as not sent until the server confirms', async () => {
+    await renderResolveSheet();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'All clear');
+    await pressButton('Resolve');
+    expect(screen.getByRole('alert', { name: /Resolved by Gate 2/ })).toHaveTextContent(
+      /All clear/
+    );
+    expect(screen.getByText('Not sent yet')).toBeVisible();
+  });
+
+  it('closes the sheet when the sender cancels', async () => {
+    const phone = await renderResolveSheet();
+    await phone.receiveEvents(createCancelledEvent());
+    expect(screen.getByText('Cancelled by sender')).toBeVisible();
+  });
+});
