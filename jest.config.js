@@ -72,6 +72,8 @@ module.exports = {
       createPhoneProject(platform, {
         displayName: `acceptance-${platform}`,
         roots: [ACCEPTANCE_TEST_DIRECTORY],
+        // `renderRouter` turns fake timers on, and axios and ws need these three.
+        fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
         ...serverOptions,
       }),
     ]),
