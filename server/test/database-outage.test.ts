@@ -60,15 +60,12 @@ describe.for(['refuseConnections', 'hangConnections'] as const)('after %s', (sta
       await waitUntil(async () => (await instance.getStatus('/readyz')) === 200);
     });
 
-    test('a retried trigger is delivered', async ({ instance, community, guard }) => {
+    test('the first trigger is delivered', async ({ community, guard }) => {
       const socket = await guard.connectSocket();
-      const body = { communityId: community.id, personName: 'Thandi' };
 
-      await waitUntil(
-        async () => (await instance.integration.triggerSos(startOutage, body)).status < 300
-      );
+      const sos = await community.triggerSos();
 
-      expect(await socket.waitForEvent({ id: startOutage, version: 1 })).toMatchObject(body);
+      expect(await socket.waitForEvent(sos)).toEqual(sos);
     });
 
     test('jobs run again', async ({ guard }) => {

@@ -18,6 +18,7 @@ export interface Database extends Queryable {
   runTransaction: <Result>(
     callback: (transaction: Queryable) => Promise<Result>
   ) => Promise<Result>;
+  discardIdleConnections: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -95,5 +96,19 @@ export function createDatabase(options: PoolOptions): Database {
     }
   }
 
-  return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
+  async function discardIdleConnections(): Promise<void> {
+    await Promise.allSettled(
+      Array.from({ length: pool.idleCount }, async () => {
+        const client = await pool.connect();
+        client.release(true);
+      })
+    );
+  }
+
+  return {
+    ...createQueryable(pool),
+    runTransaction,
+    discardIdleConnections,
+    close: () => pool.end(),
+  };
 }

@@ -33,7 +33,7 @@ interface ChangeListener {
  * Resolves after the first connection attempt, even a failed one.
  */
 export async function startChangeListener(
-  { config, timings, logger, metrics }: ServerContext,
+  { config, timings, logger, metrics, databases }: ServerContext,
   { onChange, onDisconnect }: { onChange: ChangeHandler; onDisconnect: () => void }
 ): Promise<ChangeListener> {
   const clientConfig = createClientConfig({
@@ -49,6 +49,10 @@ export async function startChangeListener(
       listeningClient = undefined;
       metrics.listenerConnected.set(0);
       onDisconnect();
+      // After a network partition, each idle connection would make one later request time out.
+      for (const database of Object.values(databases)) {
+        void database.discardIdleConnections();
+      }
     }
     void client.end();
   }
