@@ -1,3 +1,5 @@
+import { globalAgent } from 'node:http';
+
 import { createCommunity, type TestCommunity } from '../harness/community';
 import { parseServerInfo } from '../harness/server';
 import { createVirtualTime } from '../harness/virtual-time';
@@ -17,3 +19,5 @@ export const resetCommunity = async (): Promise<void> => {
 
 beforeEach(openCommunity);
 afterEach(() => community.close());
+// The server can close an idle connection while Jest, loading the next file, blocks the event loop.
+afterAll(() => globalAgent.destroy());

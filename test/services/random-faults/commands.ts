@@ -52,15 +52,16 @@ const timeFields = fc.record({
 });
 
 export const commandArbitrary = fc.oneof(
-  createCommand('triggerSos', 4, noFields),
+  createCommand('triggerSos', 4, fc.record({ hasPush: fc.boolean() })),
   createCommand('movePerson', 1, indexField),
-  createCommand('cancelSos', 1, indexField),
+  createCommand('cancelSos', 2, indexField),
   createCommand('deliverPush', 2, indexField),
   createCommand('deliverOldVersion', 2, indexField),
   createCommand('tapAlarm', 4, alarmFields),
   createCommand('tapActions', 4, actionFields),
   createCommand('addFault', 4, faultFields),
-  createCommand('recover', 1, fc.record({ hasNetworkEvent: fc.boolean() })),
+  createCommand('stallSocket', 2, noFields),
+  createCommand('recover', 2, fc.record({ hasNetworkEvent: fc.boolean() })),
   createCommand('kill', 1, noFields),
   createCommand('restart', 3, noFields),
   createCommand('advanceTime', 3, timeFields)

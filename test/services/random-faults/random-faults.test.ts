@@ -11,6 +11,7 @@ import { type Simulation, startSimulation } from './simulation';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 25);
+const COMMAND_COUNT = 40;
 const TIMEOUT_PER_RUN_MS = 20_000;
 
 /** Acknowledges one alarm after another, until every active SOS has been heard. */
@@ -54,7 +55,8 @@ const expectActionsAppliedOrReported = async ({
   );
 };
 
-const expectServerState = async ({ getServerEvents, phone }: Simulation) => {
+const expectServerState = async ({ getServerEvents, phone, regressedIds }: Simulation) => {
+  expect([...regressedIds]).toEqual([]);
   await phone.services.refreshEvents();
   for (const event of await getServerEvents()) {
     expect(getDisplayedEvent(phone, event.id)).toEqual(sosEventSchema.parse(event));
@@ -79,7 +81,7 @@ describe('under random outages, restarts, duplicates and reordered deliveries', 
     async () => {
       expect.hasAssertions();
       const property = fc.asyncProperty(
-        fc.array(commandArbitrary, { maxLength: 80, size: 'max' }),
+        fc.array(commandArbitrary, { minLength: COMMAND_COUNT, maxLength: COMMAND_COUNT }),
         fc.integer({ min: 0, max: 99 }),
         async (commands, jitterPercent) => {
           await resetCommunity();
@@ -89,7 +91,8 @@ describe('under random outages, restarts, duplicates and reordered deliveries', 
         }
       );
 
-      await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+      // Shrinking takes hundreds of runs, so the test would time out before it reports a failure.
+      await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
     },
     RUN_COUNT * TIMEOUT_PER_RUN_MS
   );

@@ -16,7 +16,7 @@ type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
 
 const selectElement = <T>(elements: T[], index: number) => elements[index % elements.length];
 
-/** One guard's phone under commands. It records what the guard heard and did, not app state. */
+/** One guard's phone under commands. It records what the guard heard, saw and did. */
 export const startSimulation = async () => {
   const sosIds: string[] = [];
   const eventVersions: SosEvent[] = [];
@@ -24,6 +24,8 @@ export const startSimulation = async () => {
   const timedOutIds = new Set<string>();
   const alarms: { sosId: string; wasAcknowledged: boolean; wasClosed: boolean }[] = [];
   const knownClosedIds = new Set<string>();
+  const knownVersions = new Map<string, number>();
+  const regressedIds = new Set<string>();
   const takenActions: TakenAction[] = [];
 
   const observeNotifications = ({ notifier }: FakePlatform) => {
@@ -47,10 +49,11 @@ export const startSimulation = async () => {
 
   const getSockets = () => (phone.isRunning() ? [...phone.proxy.links] : []);
 
-  const triggerSos = async () => {
+  const triggerSos = async (hasPush: boolean) => {
     const sosId = await community.triggerSos();
     sosIds.push(sosId);
     eventVersions.push(await community.getSosEvent(sosId));
+    if (hasPush) deliverPush(sosIds.length - 1);
   };
 
   const changeActiveEvent = async (
@@ -102,7 +105,10 @@ export const startSimulation = async () => {
   };
 
   const tapActions = ({ index, buttons }: CommandOf<'tapActions'>) => {
-    const sosId = selectElement([...acknowledgedIds], index);
+    const sosId = selectElement(
+      [...acknowledgedIds].filter((id) => getDisplayedEvent(phone, id)?.status === 'active'),
+      index
+    );
     if (!phone.isRunning() || !sosId) return;
     for (const button of buttons) {
       const event = getDisplayedEvent(phone, sosId);
@@ -140,7 +146,7 @@ export const startSimulation = async () => {
   const applyCommand = (command: Command): unknown => {
     switch (command.type) {
       case 'triggerSos':
-        return triggerSos();
+        return triggerSos(command.hasPush);
       case 'movePerson':
         return changeActiveEvent(command.index, (sosId) =>
           community.movePerson(sosId, getPositionNorthOfPerson(eventVersions.length))
@@ -170,13 +176,18 @@ export const startSimulation = async () => {
       case 'addFault':
         addFault(command);
         return;
+      case 'stallSocket':
+        for (const socket of getSockets()) socket.stall();
+        return;
     }
   };
 
   const runCommand = async (command: Command) => {
     await applyCommand(command);
     await community.waitUntilIdle();
-    for (const { id, status } of phone.stores.sos.getState().eventsById.values()) {
+    for (const { id, status, version } of phone.stores.sos.getState().eventsById.values()) {
+      if (version < (knownVersions.get(id) ?? 0)) regressedIds.add(id);
+      knownVersions.set(id, version);
       if (status !== 'active') knownClosedIds.add(id);
     }
   };
@@ -188,7 +199,7 @@ export const startSimulation = async () => {
       .map(({ id }) => id)
       .filter((id) => !acknowledgedIds.has(id) && !timedOutIds.has(id));
 
-  return { alarms, getServerEvents, getUnheardIds, phone, runCommand, takenActions };
+  return { alarms, getServerEvents, getUnheardIds, phone, regressedIds, runCommand, takenActions };
 };
 
 export type Simulation = Awaited<ReturnType<typeof startSimulation>>;
