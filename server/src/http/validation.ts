@@ -28,6 +28,10 @@ export function parseQuery<Output>(schema: z.ZodType<Output>, request: Request):
   return parseInput(schema, request.query, 'validation_failed');
 }
 
+export function parseHeaders<Output>(schema: z.ZodType<Output>, request: Request): Output {
+  return parseInput(schema, request.headers, 'validation_failed');
+}
+
 /** A malformed id is `not_found`, like an unknown one. */
 export function parseIds<Output>(schema: z.ZodType<Output>, ids: object): Output {
   return parseInput(schema, ids, 'not_found');

@@ -9,6 +9,7 @@ import {
   signInRequestSchema,
 } from '../sessions/schemas.js';
 import {
+  actionHeadersSchema,
   flagsUpdateSchema,
   positionSchema,
   resolveSosRequestSchema,
@@ -22,6 +23,10 @@ import { describeBody, describeProblems, describeResponse } from './builders.js'
 
 const sessionOperation = { tags: ['Guard'], security: [{ sessionToken: [] }] };
 const sosOperation = { ...sessionOperation, requestParams: { path: sosParamsSchema } };
+const actionOperation = {
+  ...sessionOperation,
+  requestParams: { path: sosParamsSchema, header: actionHeadersSchema },
+};
 const eventResponse = describeResponse('The current event.', sosEventSchema);
 
 const SESSION_ERRORS = ['invalid_token', 'pin_revoked'] as const;
@@ -108,7 +113,7 @@ export const guardPaths: ZodOpenApiPathsObject = {
   },
   '/sos/{sosId}/responder': {
     put: {
-      ...sosOperation,
+      ...actionOperation,
       operationId: 'setResponderState',
       summary: 'Respond or arrive',
       description: 'Repeating a state, or `responding` after `arrived`, changes nothing.',
@@ -116,7 +121,7 @@ export const guardPaths: ZodOpenApiPathsObject = {
       responses: { 200: eventResponse, ...describeProblems(...RESPONDER_ERRORS) },
     },
     delete: {
-      ...sosOperation,
+      ...actionOperation,
       operationId: 'withdrawResponse',
       summary: 'Withdraw before arriving',
       description: 'Repeating it changes nothing.',
@@ -135,7 +140,7 @@ export const guardPaths: ZodOpenApiPathsObject = {
   },
   '/sos/{sosId}/flags': {
     patch: {
-      ...sosOperation,
+      ...actionOperation,
       operationId: 'updateSosFlags',
       summary: 'Set the given flags',
       requestBody: describeBody(flagsUpdateSchema),
@@ -144,7 +149,7 @@ export const guardPaths: ZodOpenApiPathsObject = {
   },
   '/sos/{sosId}/resolve': {
     post: {
-      ...sosOperation,
+      ...actionOperation,
       operationId: 'resolveSos',
       summary: 'Resolve an event',
       description: 'Of concurrent calls, exactly one succeeds.',

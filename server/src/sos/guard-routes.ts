@@ -2,7 +2,8 @@ import type { Request, Router } from 'express';
 
 import type { ServerContext } from '../context.js';
 import type { SessionResponse } from '../http/authentication.js';
-import { parseBody, parseIds, parseQuery } from '../http/validation.js';
+import { parseBody, parseHeaders, parseIds, parseQuery } from '../http/validation.js';
+import type { ActionKey } from './applied-actions.js';
 import { listActiveEvents, listRecentlyClosedEvents } from './event-reads.js';
 import {
   getCommunityEvent,
@@ -15,6 +16,7 @@ import {
 import { recordReceipt } from './receipts.js';
 import type { ResponderKey } from './responder-queries.js';
 import {
+  actionHeadersSchema,
   flagsUpdateSchema,
   positionSchema,
   resolveSosRequestSchema,
@@ -33,6 +35,11 @@ function getResponderKey(
   return { sosId, sessionId: response.locals.session.id };
 }
 
+function getActionKey(request: Request, response: Pick<SessionResponse, 'locals'>): ActionKey {
+  const { 'idempotency-key': idempotencyKey } = parseHeaders(actionHeadersSchema, request);
+  return { ...getResponderKey(request, response), idempotencyKey };
+}
+
 export function addGuardSosRoutes(router: Router, context: ServerContext): void {
   const database = context.databases.guard;
 
@@ -49,13 +56,13 @@ export function addGuardSosRoutes(router: Router, context: ServerContext): void 
   });
 
   router.put('/sos/:sosId/responder', async (request, response: SessionResponse<SosEvent>) => {
-    const key = getResponderKey(request, response);
+    const key = getActionKey(request, response);
     const { state } = parseBody(responderUpdateSchema, request);
     response.json(await setResponderState(database, key, state));
   });
 
   router.delete('/sos/:sosId/responder', async (request, response: SessionResponse<SosEvent>) => {
-    response.json(await withdrawResponse(database, getResponderKey(request, response)));
+    response.json(await withdrawResponse(database, getActionKey(request, response)));
   });
 
   router.post('/sos/:sosId/location', async (request, response: SessionResponse) => {
@@ -65,12 +72,12 @@ export function addGuardSosRoutes(router: Router, context: ServerContext): void 
   });
 
   router.patch('/sos/:sosId/flags', async (request, response: SessionResponse<SosEvent>) => {
-    const key = getResponderKey(request, response);
+    const key = getActionKey(request, response);
     response.json(await setFlags(database, key, parseBody(flagsUpdateSchema, request)));
   });
 
   router.post('/sos/:sosId/resolve', async (request, response: SessionResponse<SosEvent>) => {
-    const key = getResponderKey(request, response);
+    const key = getActionKey(request, response);
     const { note = null } = parseBody(resolveSosRequestSchema, request);
     response.json(await resolveSos(database, key, note));
   });

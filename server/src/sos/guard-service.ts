@@ -2,6 +2,7 @@ import type { Database, Queryable } from '../db/database.js';
 import { ApiError } from '../errors.js';
 import type { LockedSession } from '../sessions/queries.js';
 import { runSessionTransaction } from '../sessions/session-access.js';
+import { type ActionKey, recordAction } from './applied-actions.js';
 import { createSosClosedError, createSosNotFoundError } from './errors.js';
 import { getEvent } from './event-reads.js';
 import { lockEvent, markEventResolved, updateEventFlags } from './event-writes.js';
@@ -33,6 +34,24 @@ function runEventTransaction<Result>(
   });
 }
 
+/**
+ * Applies an action at most once, and returns the current event. A request that its sender has
+ * given up on can arrive after the retry and after later actions, and must not undo those.
+ */
+function applyAction(
+  database: Database,
+  key: ActionKey,
+  writeChange: (transaction: Queryable, session: LockedSession) => Promise<void>
+): Promise<SosEvent> {
+  return runEventTransaction(database, key, async (transaction, session) => {
+    const isFirstRequest = await recordAction(transaction, key);
+    if (isFirstRequest) {
+      await writeChange(transaction, session);
+    }
+    return getEvent(transaction, key.sosId);
+  });
+}
+
 async function assertResponderExists(transaction: Queryable, key: ResponderKey): Promise<void> {
   if ((await findResponderState(transaction, key)) === undefined) {
     throw new ApiError('invalid_transition', 'state: must be set to "responding" first');
@@ -53,27 +72,25 @@ export async function getCommunityEvent(
 
 export function setResponderState(
   database: Database,
-  key: ResponderKey,
+  key: ActionKey,
   state: ResponderState
 ): Promise<SosEvent> {
-  return runEventTransaction(database, key, async (transaction, session) => {
+  return applyAction(database, key, async (transaction, session) => {
     if (state === 'responding') {
       await insertResponder(transaction, key.sosId, session);
     } else {
       await assertResponderExists(transaction, key);
       await markResponderArrived(transaction, key);
     }
-    return getEvent(transaction, key.sosId);
   });
 }
 
-export function withdrawResponse(database: Database, key: ResponderKey): Promise<SosEvent> {
-  return runEventTransaction(database, key, async (transaction) => {
+export function withdrawResponse(database: Database, key: ActionKey): Promise<SosEvent> {
+  return applyAction(database, key, async (transaction) => {
     if ((await findResponderState(transaction, key)) === 'arrived') {
       throw new ApiError('invalid_transition', 'state: cannot withdraw from "arrived"');
     }
     await deleteRespondingRecords(transaction, [key.sosId], [key.sessionId]);
-    return getEvent(transaction, key.sosId);
   });
 }
 
@@ -92,22 +109,20 @@ export function recordPosition(
 
 export function setFlags(
   database: Database,
-  key: ResponderKey,
+  key: ActionKey,
   flags: FlagsUpdate
 ): Promise<SosEvent> {
-  return runEventTransaction(database, key, async (transaction) => {
-    await updateEventFlags(transaction, key.sosId, flags);
-    return getEvent(transaction, key.sosId);
-  });
+  return applyAction(database, key, (transaction) =>
+    updateEventFlags(transaction, key.sosId, flags)
+  );
 }
 
 export function resolveSos(
   database: Database,
-  key: ResponderKey,
+  key: ActionKey,
   note: string | null
 ): Promise<SosEvent> {
-  return runEventTransaction(database, key, async (transaction, session) => {
-    await markEventResolved(transaction, key.sosId, session, note);
-    return getEvent(transaction, key.sosId);
-  });
+  return applyAction(database, key, (transaction, session) =>
+    markEventResolved(transaction, key.sosId, session, note)
+  );
 }

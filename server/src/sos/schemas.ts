@@ -79,6 +79,18 @@ export const triggeredSosEventSchema = sosEventSchema
 
 export const sosParamsSchema = z.object({ sosId: externalIdSchema });
 
+export const actionHeadersSchema = z.object({
+  'idempotency-key': z
+    .string()
+    .regex(/^[ -~]{1,64}$/, 'must be 1 to 64 printable ASCII characters')
+    .optional()
+    .meta({
+      description:
+        'The same in every attempt of one action. After one success for this session and event, ' +
+        'a request with this key changes nothing.',
+    }),
+});
+
 export const sosListQuerySchema = z.object({
   status: z.enum(['active', 'closed']).default('active'),
 });

@@ -13,9 +13,9 @@ import type {
 import { sendRequest } from './http-client.js';
 import { openSocket } from './socket-client.js';
 
-function createSender(baseUrl: string, token: string) {
+function createSender(baseUrl: string, token: string, headers?: Record<string, string>) {
   return <Body>(method: string, path: string, body?: unknown) =>
-    sendRequest<Body>(baseUrl, method, path, { token, body });
+    sendRequest<Body>(baseUrl, method, path, { token, body, headers });
 }
 
 export function createIntegrationClient(baseUrl: string, apiKey: string) {
@@ -38,6 +38,16 @@ export function createIntegrationClient(baseUrl: string, apiKey: string) {
   };
 }
 
+function createActionClient(send: ReturnType<typeof createSender>) {
+  return {
+    setState: (id: string, state: string) =>
+      send<SosEvent>('PUT', `/sos/${id}/responder`, { state }),
+    withdrawResponse: (id: string) => send<SosEvent>('DELETE', `/sos/${id}/responder`),
+    setFlags: (id: string, body: unknown) => send<SosEvent>('PATCH', `/sos/${id}/flags`, body),
+    resolveSos: (id: string, body?: unknown) => send<SosEvent>('POST', `/sos/${id}/resolve`, body),
+  };
+}
+
 export function createGuardClient(
   baseUrl: string,
   { sessionId, token }: Pick<SessionCreated, 'sessionId' | 'token'>
@@ -53,12 +63,10 @@ export function createGuardClient(
     scheduleDrill: () => send<DrillScheduled>('POST', '/sessions/me/drill'),
     listSos: (status = 'active') => send<SosList>('GET', `/sos?status=${status}`),
     getSos: (id: string) => send<SosEvent>('GET', `/sos/${id}`),
-    setState: (id: string, state: string) =>
-      send<SosEvent>('PUT', `/sos/${id}/responder`, { state }),
-    withdrawResponse: (id: string) => send<SosEvent>('DELETE', `/sos/${id}/responder`),
+    ...createActionClient(send),
+    useIdempotencyKey: (key: string) =>
+      createActionClient(createSender(baseUrl, token, { 'Idempotency-Key': key })),
     sendPosition: (id: string, body: unknown) => send('POST', `/sos/${id}/location`, body),
-    setFlags: (id: string, body: unknown) => send<SosEvent>('PATCH', `/sos/${id}/flags`, body),
-    resolveSos: (id: string, body?: unknown) => send<SosEvent>('POST', `/sos/${id}/resolve`, body),
     sendReceipt: (id: string) => send('PUT', `/sos/${id}/receipt`),
     /** Resolves once the snapshot has arrived. */
     connectSocket: async (options?: ClientOptions) => {
