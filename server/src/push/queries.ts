@@ -51,6 +51,7 @@ export async function listRecipientsWithoutReceipt(
   communityId: string
 ): Promise<PushRecipient[]> {
   const { rows } = await database.query<PushRecipient>({
+    name: 'list-recipients-without-receipt',
     text: `${SELECT_ACTIVE_RECIPIENTS} AND session.community_id = $2
       AND NOT EXISTS (SELECT FROM alarm_receipts WHERE sos_id = $1 AND session_id = session.id)`,
     values: [sosId, communityId],

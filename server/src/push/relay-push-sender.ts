@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { request } from 'undici';
 import { z } from 'zod';
 
 import type { PushRelayConfig } from '../config.js';
@@ -69,15 +70,15 @@ export function createRelayPushSender(
   const endpoint = `${url.replace(/\/$/, '')}/api/push`;
 
   async function postNotifications(notifications: object[]): Promise<RelayResponse> {
-    const response = await fetch(endpoint, {
+    const response = await request(endpoint, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify({ notifications }),
       signal: AbortSignal.timeout(timeoutMs),
     });
-    const body = parseJson(relayResponseSchema, await response.text());
-    if (!response.ok || !body) {
-      throw new Error(`Unexpected relay response with status ${response.status}`);
+    const body = parseJson(relayResponseSchema, await response.body.text());
+    if (response.statusCode !== 200 || !body) {
+      throw new Error(`Unexpected relay response with status ${response.statusCode}`);
     }
     return body;
   }

@@ -24,14 +24,16 @@ const payloadSchema = z.object({ sosId: z.string(), repeatIndex: z.int() });
  * separate job, because a job that was running when its instance died stays locked for hours.
  */
 export const ENQUEUE_SOS_PUSH_JOBS = `
-  SELECT count(graphile_worker.add_job(
-    '${SOS_PUSH_TASK}',
-    json_build_object('sosId', event.id, 'repeatIndex', repeat_index),
-    run_at => now() + repeat_index * interval '${REPEAT_INTERVAL_SECONDS} seconds',
-    max_attempts => ${MAX_ATTEMPTS},
-    priority => repeat_index
-  ))
-  FROM generate_series(0, ${LAST_REPEAT_INDEX}) AS repeat_index`;
+  SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+    SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+      'identifier', '${SOS_PUSH_TASK}',
+      'payload', json_build_object('sosId', event.id, 'repeatIndex', repeat_index),
+      'run_at', now() + repeat_index * interval '${REPEAT_INTERVAL_SECONDS} seconds',
+      'max_attempts', ${MAX_ATTEMPTS},
+      'priority', repeat_index
+    ))
+    FROM generate_series(0, ${LAST_REPEAT_INDEX}) AS repeat_index
+  ))`;
 
 function createSosContent(event: SosEvent, repeatIndex: number): PushContent {
   // An SOS id alone can fill all 64 bytes of a collapse id.
