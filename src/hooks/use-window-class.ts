@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const MIN_REGULAR_HEIGHT = 700;
 /** These widths are in points at a font scale of 1. */
@@ -18,3 +19,11 @@ export const useIsNarrow = (): boolean => useScaledWidth() < MIN_REGULAR_WIDTH;
 
 /** Whether the system font scale is so large, for this window, that rows must become columns. */
 export const useIsLargeText = (): boolean => useScaledWidth() < MIN_ROW_WIDTH;
+
+/** Whether the open keyboard leaves room for only a form's field and its main button. */
+export const useIsKeyboardConstrained = (): boolean => {
+  const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isKeyboardVisible && (isCompact || isLargeText);
+};

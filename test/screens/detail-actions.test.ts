@@ -126,7 +126,22 @@ describe('resolving', () => {
     expect(screen.getByRole('alert', { name: /Resolved by Gate 2/ })).toHaveTextContent(
       /All clear/
     );
-    expect(screen.getByText('Not sent yet')).toBeVisible();
+    expect(screen.getByText('Resolve: not sent yet')).toBeVisible();
+  });
+
+  it('warns that an SOS resolved offline is still active for others', async () => {
+    const phone = await renderResolveSheet();
+    await phone.goOffline();
+    await pressButton('Resolve');
+    expect(screen.getByText('Other guards still see this SOS as active.')).toBeVisible();
+  });
+
+  it('leaves only the note and the buttons above the keyboard with large text', async () => {
+    await renderDetail(createEvent(), { fontScale: 2, isKeyboardVisible: true });
+    await pressButton('Resolve');
+    expect(screen.queryByText(/This ends the alert|Nobody has arrived/)).toBeNull();
+    expect(screen.getByLabelText('Note')).toBeVisible();
+    expect(getButton('Resolve')).toBeVisible();
   });
 
   it('closes the sheet when the sender cancels', async () => {

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { type ApiClient, createApiClient } from '@/api/client';
 import type { SosEvent } from '@/api/types';
@@ -23,6 +25,8 @@ interface PhoneOptions {
   events?: SosEvent[];
   /** Events that are sounding before the first render. */
   alarmEvents?: SosEvent[];
+  fontScale?: number;
+  isKeyboardVisible?: boolean;
   isSignedIn?: boolean;
   MapView?: Platform['MapView'];
   os?: PhoneOs;
@@ -71,6 +75,8 @@ export const pressButton = async (name: string | RegExp) => {
 export const renderPhone = async ({
   events = [],
   alarmEvents = [],
+  fontScale = 1,
+  isKeyboardVisible = false,
   isSignedIn = true,
   MapView = StubMap,
   os = 'android',
@@ -80,6 +86,9 @@ export const renderPhone = async ({
   jest.useFakeTimers();
   virtualTime = createVirtualTime();
   mockApiClient(responses);
+  jest.mocked(useKeyboardState).mockReturnValue(isKeyboardVisible);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+
   const platform = createFakePlatform({ os, MapView, ...virtualTime });
   const services = createAppServices(platform, { apiUrl: 'http://localhost', appVersion: '1.2.3' });
   const { stores } = services;

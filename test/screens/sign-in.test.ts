@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ProblemError } from '@/api/errors';
 import type { Problem } from '@/api/types';
@@ -77,16 +76,13 @@ describe('entering a PIN', () => {
 });
 
 describe('the label field', () => {
-  afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(false));
-
   it('says who sees the label', async () => {
     await renderSignIn();
     expect(screen.getByText(/Other guards and the person you respond to see it/)).toBeVisible();
   });
 
   it('hides the keypad but not Sign in while the keyboard is open', async () => {
-    jest.mocked(useKeyboardState).mockReturnValue(true);
-    await renderSignIn();
+    await renderPhone({ isSignedIn: false, isKeyboardVisible: true });
     expect(queryButton('1')).toBeNull();
     expect(getButton('Sign in')).toBeVisible();
   });

@@ -41,7 +41,7 @@ export const AlarmHeading = ({ personName, event }: AlarmHeadingProps): ReactNod
     t('alarm.sos'),
     queueLength > 1 && t('alarm.queuePosition', { queueLength })
   );
-  const locationSize = isCompact ? 'button' : 'xl';
+  const locationSize = isCompact ? 'button' : 'button-lg';
 
   return (
     <View className="gap-1">
@@ -64,7 +64,12 @@ export const AlarmHeading = ({ personName, event }: AlarmHeadingProps): ReactNod
         {personName}
       </Text>
       {event ? (
-        <LocationSummary {...TEXT_PROPS} event={event} size={locationSize} />
+        <LocationSummary
+          {...TEXT_PROPS}
+          event={event}
+          size={locationSize}
+          numberOfLines={isCompact ? 2 : 3}
+        />
       ) : (
         <Text {...TEXT_PROPS} size={locationSize}>
           {t('alarm.loadingLocation')}

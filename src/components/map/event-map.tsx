@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ErrorBoundary } from '@/components/common/error-boundary';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useServices } from '@/hooks/use-services';
@@ -11,7 +12,6 @@ import { useTheme } from '@/hooks/use-theme';
 import { getMapBounds } from '@/lib/map-bounds';
 import type { MapMarker, MapViewProps } from '@/platform/map-view';
 
-import { ErrorBoundary } from '@/components/common/error-boundary';
 import { NoMapPanel } from './no-map-panel';
 
 /** A pin extends above its coordinates. */
@@ -23,6 +23,8 @@ interface EventMapProps extends Partial<
   /** The person whom the no-map panel points to. */
   mainMarker: MapMarker;
   otherMarkers?: MapMarker[];
+  /** False leaves this phone off the map and out of its bounds. */
+  showsOwnPosition?: boolean;
   /** Without it, the map fills its parent. */
   height?: number;
   /** A control for the top left corner. */
@@ -37,12 +39,15 @@ export const EventMap = ({
   height,
   insets = DEFAULT_INSETS,
   isInteractive = true,
+  showsOwnPosition = true,
   onMarkerPress,
 }: EventMapProps): ReactNode => {
   const { t } = useTranslation();
   const { MapView } = useServices().platform;
   const { colorScheme } = useTheme();
-  const ownPosition = useAppStore('location', (state) => state.position);
+  const ownPosition = useAppStore('location', (state) =>
+    showsOwnPosition ? state.position : null
+  );
   const [isFollowing, setIsFollowing] = useState(true);
 
   const containerClassName = cn('flex-row bg-muted', height === undefined && 'grow');

@@ -25,8 +25,8 @@ interface NoMapPanelProps {
 /** Shows the distance, direction and coordinates of `marker` where no map can be drawn. */
 export const NoMapPanel = ({ marker, isShort }: NoMapPanelProps): ReactNode => {
   const { t } = useTranslation();
-  const isRow = useIsCompact() || isShort;
   const isNarrow = useIsNarrow();
+  const isRow = useIsCompact() || isNarrow || isShort;
   const ownPosition = useAppStore('location', (state) => state.position);
   const { coordinates, accuracyM } = marker;
   const rowCompassSize = isNarrow ? COMPASS_SIZES.narrowRow : COMPASS_SIZES.row;

@@ -80,7 +80,7 @@ export const SignInScreen = (): ReactNode => {
               name="label"
               icon={Tag}
               label={t('guardLabel.title')}
-              placeholder={t('guardLabel.placeholder')}
+              placeholder={t(isLargeText ? 'guardLabel.title' : 'guardLabel.placeholder')}
               maxLength={MAX_LABEL_LENGTH}
             />
             <Text size="xs" color="secondary" className="px-1">

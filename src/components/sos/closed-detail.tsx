@@ -14,6 +14,7 @@ import { Footer } from '@/components/common/footer';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
+import { useAppStore } from '@/hooks/use-app-store';
 import { useUnsentActions } from '@/hooks/use-events';
 import { useClockTimeFormatter } from '@/hooks/use-time';
 import { useIsLargeText } from '@/hooks/use-window-class';
@@ -22,6 +23,7 @@ import { getClosureTime, SOS_FLAGS } from '@/lib/sos-rules';
 import { getClosureText } from '@/lib/sos-text';
 
 import { Timeline } from './timeline';
+import { UnsentNotice } from './unsent-notice';
 
 interface ClosedDetailProps {
   event: SosEvent;
@@ -32,7 +34,9 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
   const { t } = useTranslation();
   const formatTime = useClockTimeFormatter();
   const isLargeText = useIsLargeText();
-  const isUnsent = useUnsentActions(event.id).some(({ type }) => type === 'resolve');
+  const isOnline = useAppStore('connection', (state) => state.status === 'online');
+  const unsentActions = useUnsentActions(event.id);
+  const isUnsent = unsentActions.some(({ type }) => type === 'resolve');
 
   const isResolved = event.status === 'resolved';
   const flags = SOS_FLAGS.filter((flag) => event[flag]);
@@ -54,7 +58,7 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
               {timeSummary}
             </Text>
           </View>
-          {isUnsent && (
+          {isUnsent && !isOnline && (
             <Banner
               tone="warning"
               icon={CloudOff}
@@ -82,6 +86,7 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
         <Timeline event={event} />
       </ScrollView>
       <Footer>
+        {isUnsent && isOnline && <UnsentNotice actions={unsentActions} />}
         <BackToAlertsButton />
       </Footer>
     </>

@@ -38,6 +38,7 @@ export const DetailHeader = ({ event }: DetailHeaderProps): ReactNode => {
           mainMarker={marker}
           otherMarkers={isActive ? getResponderMarkers(event, sessionId, colors.arrived) : []}
           insets={{ top, bottom: 0 }}
+          showsOwnPosition={isActive}
           cornerControl={<BackButton />}
         />
       ) : (

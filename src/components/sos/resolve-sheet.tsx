@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useNoteDrafts } from '@/hooks/use-note-drafts';
 import { useServices } from '@/hooks/use-services';
+import { useIsKeyboardConstrained } from '@/hooks/use-window-class';
 import { MAX_NOTE_LENGTH } from '@/lib/input-rules';
 
 interface ResolveSheetProps {
@@ -21,6 +22,7 @@ interface ResolveSheetProps {
 export const ResolveSheet = ({ event, onClose }: ResolveSheetProps): ReactNode => {
   const { t } = useTranslation();
   const { actions, playHaptic } = useServices();
+  const isKeyboardConstrained = useIsKeyboardConstrained();
   const noteDrafts = useNoteDrafts();
   const { control, getValues, subscribe } = useForm({
     defaultValues: { note: noteDrafts.get(event.id) ?? '' },
@@ -48,7 +50,7 @@ export const ResolveSheet = ({ event, onClose }: ResolveSheetProps): ReactNode =
       description={t('resolve.body')}
       onClose={onClose}
     >
-      {!hasArrival && (
+      {!hasArrival && !isKeyboardConstrained && (
         <Banner tone="warning" icon={TriangleAlert} title={t('resolve.nobodyArrived')} />
       )}
       <TextField

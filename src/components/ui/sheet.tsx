@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTheme } from '@/hooks/use-theme';
+import { useIsKeyboardConstrained } from '@/hooks/use-window-class';
 
 import { Text } from './text';
 
@@ -30,6 +31,7 @@ export const Sheet = ({ title, onClose, children, description }: SheetProps): Re
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isKeyboardConstrained = useIsKeyboardConstrained();
   useBackHandler(onClose, useIsFocused());
 
   return (
@@ -49,10 +51,17 @@ export const Sheet = ({ title, onClose, children, description }: SheetProps): Re
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-4 pt-2" style={{ paddingBottom }}>
             <View className="gap-1.5">
-              <Text role="heading" size="xl" weight="bold" numberOfLines={3}>
+              <Text
+                role="heading"
+                size="xl"
+                weight="bold"
+                numberOfLines={isKeyboardConstrained ? 1 : 3}
+              >
                 {title}
               </Text>
-              {description ? <Text color="secondary">{description}</Text> : null}
+              {description && !isKeyboardConstrained ? (
+                <Text color="secondary">{description}</Text>
+              ) : null}
             </View>
             {children}
           </View>
