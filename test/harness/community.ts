@@ -79,24 +79,25 @@ export const createCommunity = async (
     return event;
   };
 
-  const areProxiesIdle = async (): Promise<boolean> => {
+  const areProxiesIdle = async (events: SosEvent[]): Promise<boolean> => {
     await yieldToEventLoop();
-    return getProxies().every((proxy) => proxy.isIdle([...serverEvents.values()]));
+    return getProxies().every((proxy) => proxy.isIdle(events));
   };
 
-  const hasNewWrites = (proxy: FaultProxy): boolean =>
-    proxy.getWriteCount() > (checkedWriteCounts.get(proxy) ?? 0);
+  const hasNewWrites = (): boolean =>
+    getProxies().some((proxy) => proxy.getWriteCount() > (checkedWriteCounts.get(proxy) ?? 0));
 
-  const waitUntilIdle = async (): Promise<void> => {
-    await waitUntil(areProxiesIdle);
+  const isIdle = async (): Promise<boolean> => {
     // The broadcast of a write can follow its response. The current versions show what is due.
-    while (getProxies().some(hasNewWrites)) {
+    if (hasNewWrites() && (await areProxiesIdle([]))) {
       for (const proxy of getProxies()) checkedWriteCounts.set(proxy, proxy.getWriteCount());
       const activeEvents = [...serverEvents.values()].filter(({ status }) => status === 'active');
       await Promise.all(activeEvents.map((event) => getSosEvent(event.id)));
-      await waitUntil(areProxiesIdle);
     }
+    return (await areProxiesIdle([...serverEvents.values()])) && !hasNewWrites();
   };
+
+  const waitUntilIdle = (): Promise<void> => waitUntil(isIdle);
 
   const changeSos = async (sosId: string, sendRequest: () => Promise<unknown>): Promise<void> => {
     await waitUntilIdle();
