@@ -15,10 +15,12 @@ const END_REASON_BY_PROBLEM_CODE: Partial<Record<Problem['code'], SessionEndReas
   pin_revoked: 'revoked',
 };
 
-interface ApiRequest {
+export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   body?: object;
+  /** A header whose value is undefined is not sent. */
+  headers?: Record<string, string | undefined>;
   /** Replaces the current session's token. Null sends none. */
   token?: string | null;
 }
@@ -47,7 +49,7 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
   const sessionEnded = createEmitter<SessionEndReason>();
 
   const sendWithTimeout = async (
-    { method, path, body }: ApiRequest,
+    { method, path, body, headers }: ApiRequest,
     token: string | null
   ): Promise<AxiosResponse<unknown>> => {
     const controller = new AbortController();
@@ -57,7 +59,7 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
         method,
         url: path,
         data: body,
-        headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+        headers: token === null ? headers : { ...headers, Authorization: `Bearer ${token}` },
         signal: controller.signal,
       });
     } catch (error) {

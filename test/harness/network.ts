@@ -6,7 +6,7 @@ export interface HttpResponse {
   body: string;
 }
 
-/** A socket upgrade treats `loseResponse` as `refuse`, and `delayResponse` as `stall`. */
+/** A socket upgrade treats `delayResponse` as `stall`, and the other forwarding faults as `refuse`. */
 export type Fault =
   /** Resets the connection. The server does not see the request. */
   | { type: 'refuse' }
@@ -16,6 +16,8 @@ export type Fault =
   | ({ type: 'respond' } & HttpResponse)
   /** The server handles the request, then the connection is reset. */
   | { type: 'loseResponse' }
+  /** Resets the connection, and the request still reaches the server `delayMs` later. */
+  | { type: 'delayRequest'; delayMs: number }
   /** The server handles the request, and its response arrives `delayMs` later. */
   | { type: 'delayResponse'; delayMs: number };
 
@@ -32,7 +34,7 @@ export interface RecordedRequest {
   body: unknown;
   /** The monotonic time of the community's clock. */
   time: number;
-  /** Set once the server has handled the request, whether or not the phone gets the response. */
+  /** Set once the server has answered, even if the phone never learns it. Not for `delayRequest`. */
   serverStatus?: number;
 }
 

@@ -13,17 +13,19 @@ import { showNotice } from '../notices';
 import { createServerTask } from '../tasks/server-task';
 
 const sendAction = (client: ApiClient, action: QueuedAction): Promise<SosEvent> => {
+  // The id alone could repeat, since a corrupt queue starts again at 1.
+  const idempotencyKey = `${action.id}-${action.createdAt}`;
   switch (action.type) {
     case 'respond':
-      return setResponderState(client, action.sosId, 'responding');
+      return setResponderState(client, action.sosId, 'responding', idempotencyKey);
     case 'arrive':
-      return setResponderState(client, action.sosId, 'arrived');
+      return setResponderState(client, action.sosId, 'arrived', idempotencyKey);
     case 'withdraw':
-      return deleteResponder(client, action.sosId);
+      return deleteResponder(client, action.sosId, idempotencyKey);
     case 'setFlag':
-      return updateFlags(client, action.sosId, { [action.flag]: action.value });
+      return updateFlags(client, action.sosId, { [action.flag]: action.value }, idempotencyKey);
     case 'resolve':
-      return resolveSos(client, action.sosId, action.note);
+      return resolveSos(client, action.sosId, action.note, idempotencyKey);
   }
 };
 

@@ -7,7 +7,7 @@ import { parseJson } from '@/lib/json';
 import type { HttpResponse, RecordedRequest } from '../network';
 import type { ProxyContext } from './context';
 
-const RELAYED_HEADERS = ['authorization', 'content-type', 'retry-after'];
+const RELAYED_HEADERS = ['authorization', 'content-type', 'idempotency-key', 'retry-after'];
 
 interface HttpRelay {
   handleRequest: (request: IncomingMessage, response: ServerResponse) => void;
@@ -40,6 +40,15 @@ export const createHttpRelay = (context: ProxyContext): HttpRelay => {
       headers: getRelayedHeaders(response),
       body: virtualTime?.mapTimestamps(responseBody) ?? responseBody,
     };
+  };
+
+  const trackRelay = (relay: Promise<unknown>, response: ServerResponse): void => {
+    pendingCount += 1;
+    void relay
+      .catch(() => response.destroy())
+      .finally(() => {
+        pendingCount -= 1;
+      });
   };
 
   const relayRequest = async (
@@ -79,6 +88,13 @@ export const createHttpRelay = (context: ProxyContext): HttpRelay => {
         await getServerResponse();
         response.destroy();
         break;
+      case 'delayRequest':
+        response.destroy();
+        scheduler.setTimeout(
+          () => trackRelay(forwardRequest(request, body), response),
+          fault.delayMs
+        );
+        break;
       case 'delayResponse': {
         const serverResponse = await getServerResponse();
         scheduler.setTimeout(() => sendResponse(serverResponse), fault.delayMs);
@@ -87,14 +103,7 @@ export const createHttpRelay = (context: ProxyContext): HttpRelay => {
   };
 
   return {
-    handleRequest: (request, response) => {
-      pendingCount += 1;
-      void relayRequest(request, response)
-        .catch(() => response.destroy())
-        .finally(() => {
-          pendingCount -= 1;
-        });
-    },
+    handleRequest: (request, response) => trackRelay(relayRequest(request, response), response),
     isIdle: () => pendingCount === 0,
     getWriteCount: () => writeCount,
   };

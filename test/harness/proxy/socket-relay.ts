@@ -59,6 +59,7 @@ export const createSocketRelay = (context: ProxyContext): SocketRelay => {
         break;
       case 'refuse':
       case 'loseResponse':
+      case 'delayRequest':
         socket.destroy();
         break;
       case 'stall':

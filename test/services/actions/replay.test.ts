@@ -164,6 +164,65 @@ describe('the first of three actions', () => {
   });
 });
 
+describe('a request that reaches the server after its retry and the next action', () => {
+  const DELAY_MS = 20_000;
+
+  const delayNextAction = ({ network }: Scenario['phone']) =>
+    network.addFault(
+      { type: 'delayRequest', delayMs: DELAY_MS },
+      { route: ACTION_ROUTE, count: 1 }
+    );
+
+  it('does not withdraw a later response', async () => {
+    const { phone, sosId } = await setUpResponder();
+    delayNextAction(phone);
+
+    phone.services.actions.withdrawResponse(sosId);
+    phone.services.actions.startResponding(sosId);
+    await community.advanceTime(DELAY_MS);
+
+    expect((await community.getSosEvent(sosId)).responders).toHaveLength(1);
+  });
+
+  it('does not restore a withdrawn response', async () => {
+    const { phone, sosId } = await setUpViewer();
+    delayNextAction(phone);
+
+    phone.services.actions.startResponding(sosId);
+    phone.services.actions.withdrawResponse(sosId);
+    await community.advanceTime(DELAY_MS);
+
+    expect((await community.getSosEvent(sosId)).responders).toEqual([]);
+  });
+
+  it('does not overwrite a later flag value', async () => {
+    const { phone, sosId } = await setUpViewer();
+    delayNextAction(phone);
+
+    phone.services.actions.setFlag(sosId, 'policeNeeded', true);
+    phone.services.actions.setFlag(sosId, 'policeNeeded', false);
+    await community.advanceTime(DELAY_MS);
+
+    expect((await community.getSosEvent(sosId)).policeNeeded).toBe(false);
+  });
+});
+
+describe('the retry of an applied action', () => {
+  it("does not undo another guard's later change, even after a restart", async () => {
+    const otherPhone = await community.addGuard();
+    const { phone, sosId } = await setUpViewer();
+    phone.network.addFault({ type: 'loseResponse' }, { route: ACTION_ROUTE, count: 1 });
+    phone.services.actions.setFlag(sosId, 'policeNeeded', true);
+    await community.waitUntilIdle();
+    otherPhone.services.actions.setFlag(sosId, 'policeNeeded', false);
+    await community.waitUntilIdle();
+
+    await phone.restart();
+
+    expect((await community.getSosEvent(sosId)).policeNeeded).toBe(false);
+  });
+});
+
 const WRITES: [string, () => Promise<Scenario>, (scenario: Scenario) => void, object][] = [
   [
     "I'm responding",

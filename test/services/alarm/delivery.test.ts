@@ -157,6 +157,19 @@ describe('a push', () => {
     expect(getAlarmedIds(phone)).toEqual([sosId]);
   });
 
+  it('stays acknowledged when another event arrives before its own', async () => {
+    const { phone, sosId } = await setUpPushOnlyAlarm();
+    phone.services.alarm.viewAlarm(sosId);
+    const otherId = await community.triggerSos();
+    phone.network.clearFaults();
+
+    await phone.services.fetchEvent(otherId);
+    phone.services.alarm.viewAlarm(otherId);
+    await phone.goOnline();
+
+    expect(getAlarmedIds(phone)).toEqual([sosId, otherId]);
+  });
+
   it('lets the guard respond before the event is known', async () => {
     const { phone, sosId } = await setUpPushOnlyAlarm();
 

@@ -7,6 +7,8 @@ import type { RecordedRequest } from '../../harness/network';
 export interface TakenAction {
   sosId: string;
   request: string;
+  /** The part of the event that the action sets. A later action on it replaces the result. */
+  target: string;
   hasResult: (event: SosEvent) => boolean;
 }
 
@@ -23,6 +25,7 @@ export const describeAction = (sosId: string, action: GuardAction): TakenAction 
   ) => ({
     sosId,
     request: formatRequest({ route: `${method} /sos/${sosId}/${resource}`, body }),
+    target: `${sosId} ${action.type === 'setFlag' ? action.flag : resource}`,
     hasResult,
   });
 

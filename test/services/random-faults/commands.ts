@@ -24,6 +24,7 @@ const faultFields = fc.record({
     { type: 'refuse' },
     { type: 'stall' },
     { type: 'loseResponse' },
+    { type: 'delayRequest', delayMs: 8000 },
     { type: 'delayResponse', delayMs: 7000 },
     { type: 'delayResponse', delayMs: 12_000 },
     createHtmlFault(200),

@@ -5,7 +5,7 @@ import { sosEventSchema } from '@/api/response-schemas';
 import { ACTION_ROUTE } from '../../harness/network';
 import { resetCommunity } from '../../setup/community';
 import { getCurrentAlarm, getDisplayedEvent, getRefusals } from '../support/phone-state';
-import { describeAction, groupRetries } from './action-log';
+import { describeAction, groupRetries, type TakenAction } from './action-log';
 import { type Command, commandArbitrary } from './commands';
 import { type Simulation, startSimulation } from './simulation';
 
@@ -40,12 +40,13 @@ const expectActionsAppliedOrReported = async ({
     takenActions.map(({ request }) => request)
   );
 
-  // An action that a closed event refuses needs no report if that event shows its result anyway.
   const serverEvents = await getServerEvents();
+  const isInEffect = ({ sosId, hasResult }: TakenAction) =>
+    serverEvents.some((event) => event.id === sosId && hasResult(event));
+
+  // An action that a closed event refuses needs no report if that event shows its result anyway.
   const lostActions = takenActions.filter(
-    ({ sosId, hasResult }, index) =>
-      !deliveries[index]?.isApplied &&
-      !serverEvents.some((event) => event.id === sosId && hasResult(event))
+    (action, index) => !deliveries[index]?.isApplied && !isInEffect(action)
   );
   const reportedActions = getRefusals(phone).map(({ action }) =>
     describeAction(action.sosId, action)
@@ -53,6 +54,10 @@ const expectActionsAppliedOrReported = async ({
   expect(reportedActions.map(({ request }) => request)).toEqual(
     lostActions.map(({ request }) => request)
   );
+
+  const unreportedActions = takenActions.filter((action) => !lostActions.includes(action));
+  const lastActions = new Map(unreportedActions.map((action) => [action.target, action]));
+  expect([...lastActions.values()].filter((action) => !isInEffect(action))).toEqual([]);
 };
 
 const expectServerState = async ({ getServerEvents, phone, regressedIds }: Simulation) => {
