@@ -44,6 +44,7 @@ test('list and map', async ({ captureScreen, community, context, page, phone, te
   });
   await phone.dismissAlarms(1);
   await phone.expectText('Police');
+  await phone.expectText('4 phones on duty');
   await captureScreen('duty-one-alert');
 
   await community.triggerSos();

@@ -28,7 +28,7 @@ export const Toast = ({ title, body, onDismiss, queuedCount = 0 }: ToastProps): 
   return (
     <View className="absolute left-3 right-3" style={{ top: insets.top + 4 }}>
       <Animated.View entering={FadeInUp}>
-        <View className="flex-row items-start rounded-xl bg-primary pl-3.5">
+        <View className="flex-row items-start rounded-xl border border-page bg-primary pl-3.5">
           {!isNarrow && (
             <View className="pr-3 pt-3.5">
               <Icon as={CircleAlert} color="on-primary" />
