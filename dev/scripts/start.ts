@@ -27,7 +27,7 @@ const startChild = (args: string[], options: SpawnOptions): ChildProcess => {
 };
 
 const startBundlers = (): void => {
-  const env = { ...EXPO_ENV, ...process.env };
+  const env = { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_API_PORT: process.env.PORT };
   console.log(`Browser preview: http://localhost:${PREVIEW_PORT}\n`);
   startChild([EXPO_CLI, 'start', '--dev-client'], { env, stdio: 'inherit' });
   startChild([EXPO_CLI, 'start', 'dev', '--port', PREVIEW_PORT], {
