@@ -13,8 +13,7 @@ import { showNotice } from '../notices';
 import { createServerTask } from '../tasks/server-task';
 
 const sendAction = (client: ApiClient, action: QueuedAction): Promise<SosEvent> => {
-  // The id alone could repeat, since a corrupt queue starts again at 1.
-  const idempotencyKey = `${action.id}-${action.createdAt}`;
+  const idempotencyKey = String(action.id);
   switch (action.type) {
     case 'respond':
       return setResponderState(client, action.sosId, 'responding', idempotencyKey);

@@ -33,7 +33,7 @@ export const createGuardActions = (
 
     const action: QueuedAction = {
       ...guardAction,
-      id: stores.actionQueue.getState().nextActionId,
+      id: Math.floor(Math.random() * Number.MAX_SAFE_INTEGER),
       sosId,
       personName: source.personName,
       createdAt: new Date(serverClock.getTime()).toISOString(),

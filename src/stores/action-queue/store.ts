@@ -18,6 +18,7 @@ const guardActionSchema = z.discriminatedUnion('type', [
 
 const queuedActionSchema = guardActionSchema.and(
   z.object({
+    /** The idempotency key. It is random, since a counter would repeat after a lost write. */
     id: z.number(),
     sosId: z.string(),
     /** Kept for the refusal message, since the event may be gone by then. */
@@ -42,7 +43,6 @@ const refusalSchema = z.object({
 const actionQueueSchema = z.object({
   /** Unconfirmed actions, oldest first. */
   actions: z.array(queuedActionSchema),
-  nextActionId: z.number(),
   /** When the guard tapped Arrived for each event. The server records only when it was told. */
   arrivals: z.array(z.object({ sosId: z.string(), time: z.number() })),
   /** Dropped actions, kept until the guard dismisses them. */
@@ -60,18 +60,12 @@ export const createActionQueueStore = (platform: PersistencePlatform): StoreApi<
   createPersistedStore(platform, {
     key: 'action-queue',
     schema: actionQueueSchema,
-    initialState: {
-      actions: [],
-      nextActionId: 1,
-      arrivals: [],
-      refusals: [],
-      wasUnreadable: false,
-    },
+    initialState: { actions: [], arrivals: [], refusals: [], wasUnreadable: false },
     recoveryState: { wasUnreadable: true },
   });
 
 export const appendAction = (state: ActionQueueState, action: QueuedAction): ActionQueueState => {
-  const nextState = { ...state, actions: [...state.actions, action], nextActionId: action.id + 1 };
+  const nextState = { ...state, actions: [...state.actions, action] };
   if (action.type !== 'arrive') return nextState;
 
   const otherArrivals = state.arrivals.filter(({ sosId }) => sosId !== action.sosId);

@@ -62,7 +62,7 @@ const expectActionsAppliedOrReported = async ({
 
 const expectServerState = async ({ getServerEvents, phone, regressedIds }: Simulation) => {
   expect([...regressedIds]).toEqual([]);
-  await phone.services.refreshEvents();
+  void phone.services.refreshEvents();
   for (const event of await getServerEvents()) {
     expect(getDisplayedEvent(phone, event.id)).toEqual(sosEventSchema.parse(event));
   }
@@ -90,8 +90,11 @@ describe('under random outages, restarts, duplicates and reordered deliveries', 
         fc.integer({ min: 0, max: 99 }),
         async (commands, jitterPercent) => {
           await resetCommunity();
-          // The backoff's jitter follows the seed too.
-          const randomSpy = jest.spyOn(Math, 'random').mockReturnValue(jitterPercent / 100);
+          // The backoff's jitter follows the seed. The increment keeps action ids distinct.
+          let randomValue = jitterPercent / 100;
+          const randomSpy = jest
+            .spyOn(Math, 'random')
+            .mockImplementation(() => (randomValue += 1e-12));
           await runSimulation(commands).finally(() => randomSpy.mockRestore());
         }
       );
