@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Footer } from '@/components/common/footer';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { TouchBlocker } from '@/components/ui/touch-blocker';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useServices } from '@/hooks/use-services';
 import type { CurrentAlarm } from '@/stores/alarm/store';
@@ -65,6 +66,7 @@ export const AlarmActions = ({ alarm: { id, status } }: AlarmActionsProps): Reac
           />
         )}
       </View>
+      <TouchBlocker key={status} />
     </Footer>
   );
 };

@@ -8,6 +8,7 @@ import type { SosEvent } from '@/api/types';
 import { Footer } from '@/components/common/footer';
 import { Button } from '@/components/ui/button';
 import { Hint } from '@/components/ui/hint';
+import { TouchBlocker } from '@/components/ui/touch-blocker';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useUnsentActions } from '@/hooks/use-events';
 import { findResponder, SOS_FLAGS } from '@/lib/sos-rules';
@@ -48,6 +49,7 @@ export const ActionBar = ({ event, onResolve }: ActionBarProps): ReactNode => {
           <Button {...resolveProps} variant="outline" className="min-w-[33%]" />
         </View>
       )}
+      <TouchBlocker key={ownState} />
     </Footer>
   );
 };

@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { TouchBlocker } from './touch-blocker';
+
 interface OverlayHostProps {
   overlay: ReactNode;
   children: ReactNode;
@@ -27,6 +29,7 @@ export const OverlayHost = ({ overlay, children }: OverlayHostProps): ReactNode 
           {overlay}
         </View>
       )}
+      <TouchBlocker key={String(hasOverlay)} />
     </View>
   );
 };

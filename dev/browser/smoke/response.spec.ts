@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { test } from './fixtures';
+import { test } from '../fixtures';
 
 test('a guard signs in, gets the alarm, responds, arrives and resolves', async ({
   community,
