@@ -24,11 +24,17 @@ const NATIVE_ADAPTERS = {
   regex: '^(@/|(\\.\\./)+)platform/native/',
   message: 'Only index.ts imports the native adapters.',
 };
-const ICON_INDEX = {
-  regex: '^lucide-react-native$',
-  allowTypeImports: true,
-  message: 'Import lucide-react-native/icons/<name>: the index adds 2 MB to the bundle.',
-};
+const LARGE_ENTRY_POINTS = [
+  {
+    regex: '^lucide-react-native$',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>: the index adds 2 MB to the bundle.',
+  },
+  {
+    regex: '^zod$',
+    message: 'Import zod/v3: the index includes every locale and adds 0.6 MB to the bundle.',
+  },
+];
 
 const restrictImports = (files, patterns) => ({
   files,
@@ -45,7 +51,7 @@ const layerConfigs = LAYERS.slice(1).map((layer, index) => {
   };
   return restrictImports(
     layer.map((directory) => `src/${directory}/**/*.{ts,tsx}`),
-    [DEV_CODE, NATIVE_ADAPTERS, ICON_INDEX, upwardImport]
+    [DEV_CODE, NATIVE_ADAPTERS, ...LARGE_ENTRY_POINTS, upwardImport]
   );
 });
 
@@ -92,7 +98,7 @@ module.exports = defineConfig([
     },
   },
   restrictImports(['index.ts', 'app.config.ts', '{modules,plugins}/**/*.ts'], [DEV_CODE]),
-  restrictImports(['src/**/*.{ts,tsx}'], [DEV_CODE, NATIVE_ADAPTERS, ICON_INDEX]),
+  restrictImports(['src/**/*.{ts,tsx}'], [DEV_CODE, NATIVE_ADAPTERS, ...LARGE_ENTRY_POINTS]),
   ...layerConfigs,
   {
     files: TEST_FILES.map((pattern) => `${pattern}/*.{ts,tsx}`),

@@ -1,5 +1,5 @@
 import { type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { createEmitter, type Emitter } from '@/lib/emitter';
 import type { Scheduler } from '@/platform/scheduler';

@@ -1,6 +1,6 @@
 // Every response is validated, because a proxy or a captive portal can answer in the server's
 // place. The annotations make `tsc` fail when a schema differs from the generated type.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type {
   DrillScheduled,
@@ -14,7 +14,7 @@ import type {
   SosList,
 } from './types';
 
-const timestampSchema = z.iso.datetime();
+const timestampSchema = z.string().datetime();
 
 const responderSchema: z.ZodType<Responder> = z.object({
   sessionId: z.string(),

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const extraSchema = z.object({
   api: z.discriminatedUnion('variant', [

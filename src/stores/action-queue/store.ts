@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createPersistedStore } from '../persistence/persisted-store';
@@ -24,7 +24,7 @@ const queuedActionSchema = guardActionSchema.and(
     /** Kept for the refusal message, since the event may be gone by then. */
     personName: z.string(),
     /** On the server's clock. */
-    createdAt: z.iso.datetime(),
+    createdAt: z.string().datetime(),
   })
 );
 

@@ -1,6 +1,6 @@
 // Android does not link expo-notifications, which depends on Firebase there.
 import * as Notifications from 'expo-notifications';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PushGateway, PushMessage } from '../../push-gateway';
 
