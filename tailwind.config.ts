@@ -1,7 +1,7 @@
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
-import { FONT_FAMILIES, PALETTES, TEXT_SIZES } from './src/lib/theme';
+import { PALETTES } from './src/lib/theme';
 
 const config: Config = {
   content: [`${__dirname}/src/{app,components}/**/*.tsx`],
@@ -12,17 +12,6 @@ const config: Config = {
     colors: Object.fromEntries(
       Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])
     ),
-    fontSize: Object.fromEntries(
-      Object.entries(TEXT_SIZES).map(([name, { fontSize, lineHeight }]) => [
-        name,
-        [`${fontSize}px`, `${lineHeight}px`],
-      ])
-    ),
-    extend: {
-      fontFamily: Object.fromEntries(
-        Object.entries(FONT_FAMILIES).map(([weight, family]) => [`inter-${weight}`, family])
-      ),
-    },
   },
 };
 

@@ -2,13 +2,10 @@ import { Dimensions } from 'react-native';
 
 import { TEXT_SIZES } from '@/lib/theme';
 
-const getScaledCss = (fontScale: number): string => {
-  const textRules = Object.entries(TEXT_SIZES).map(([name, { fontSize, lineHeight, maxScale }]) => {
-    const scale = Math.min(fontScale, maxScale);
-    return `#root .text-${name} { font-size: ${fontSize * scale}px; line-height: ${lineHeight * scale}px }`;
-  });
-  const inputFontSize = TEXT_SIZES.base.fontSize * Math.min(fontScale, TEXT_SIZES.base.maxScale);
-  return [...textRules, `input, textarea { font-size: ${inputFontSize}px !important }`].join('\n');
+/** On a phone, the system scales a text input's font. */
+const getInputCss = (fontScale: number): string => {
+  const fontSize = TEXT_SIZES.base.fontSize * Math.min(fontScale, TEXT_SIZES.base.maxScale);
+  return `input, textarea { font-size: ${fontSize}px !important }`;
 };
 
 /** Returns a setter that imitates the phone's text size, which react-native-web fixes at 1. */
@@ -23,7 +20,7 @@ export const createFontScaleSetter = (): ((fontScale: number) => void) => {
 
   return (fontScale) => {
     currentFontScale = fontScale;
-    styleElement.textContent = getScaledCss(fontScale);
+    styleElement.textContent = getInputCss(fontScale);
     window.visualViewport?.dispatchEvent(new Event('resize'));
   };
 };

@@ -6,9 +6,15 @@ import type { TFunction } from 'i18next';
 
 import { type Coordinates, getCompassDirection, getDistanceM } from './geo';
 
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps right-to-left `text` from reordering its sentence, with Unicode's LRM, FSI and PDI. */
+export const isolateText = (text: string): string =>
+  RIGHT_TO_LEFT_CHARACTER.test(text) ? `\u200e\u2068${text}\u2069` : text;
+
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinParts = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
+  parts.flatMap((part) => (part ? isolateText(part) : [])).join(' · ');
 
 /** Returns metres below 1 km, otherwise kilometres to one decimal place. */
 export const formatDistance = (t: TFunction, distanceM: number): string => {

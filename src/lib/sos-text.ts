@@ -2,9 +2,11 @@ import type { TFunction } from 'i18next';
 
 import type { Responder, SosEvent } from '@/api/types';
 
-import { formatDistance, formatFix } from './formatting';
+import { formatDistance, formatFix, isolateText } from './formatting';
 import { type Coordinates, getCoordinates, getDistanceM } from './geo';
 import { getClosureTime } from './sos-rules';
+
+const MAX_SHORT_NAME_LENGTH = 24;
 
 interface TimelineEntry {
   /** Unix milliseconds. */
@@ -12,14 +14,18 @@ interface TimelineEntry {
   text: string;
 }
 
+/** Whether `personName` needs a smaller heading, with no control beside it. */
+export const isLongName = (personName: string): boolean =>
+  personName.length > MAX_SHORT_NAME_LENGTH;
+
 export const getResponderName = (
   t: TFunction,
   responder: Responder,
   ownSessionId: string
-): string =>
-  responder.sessionId === ownSessionId
-    ? t('responders.ownLabel', { label: responder.label })
-    : responder.label;
+): string => {
+  const label = isolateText(responder.label);
+  return responder.sessionId === ownSessionId ? t('responders.ownLabel', { label }) : label;
+};
 
 /** Returns the formatted distance from `position` to the person, or null if either is unknown. */
 export const getDistanceToPerson = (

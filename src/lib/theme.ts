@@ -83,17 +83,17 @@ export const FONT_FAMILIES = {
  * Android's non-linear scaling. `hint`, `label` and `button` are for controls that do not scroll.
  */
 export const TEXT_SIZES = {
-  xs: { fontSize: 13, lineHeight: 18, maxScale: 2 },
-  sm: { fontSize: 14, lineHeight: 20, maxScale: 2 },
-  base: { fontSize: 16, lineHeight: 22, maxScale: 2 },
-  xl: { fontSize: 20, lineHeight: 26, maxScale: 1.7 },
-  '2xl': { fontSize: 24, lineHeight: 30, maxScale: 1.5 },
-  '3xl': { fontSize: 28, lineHeight: 34, maxScale: 1.3 },
-  '4xl': { fontSize: 40, lineHeight: 48, maxScale: 1.15 },
-  hint: { fontSize: 13, lineHeight: 18, maxScale: 1.35 },
-  label: { fontSize: 15, lineHeight: 20, maxScale: 1.35 },
-  button: { fontSize: 17, lineHeight: 22, maxScale: 1.35 },
-  'button-lg': { fontSize: 21, lineHeight: 28, maxScale: 1.35 },
+  xs: { fontSize: 13, lineHeight: 18, letterSpacing: 0, maxScale: 2 },
+  sm: { fontSize: 14, lineHeight: 20, letterSpacing: 0, maxScale: 2 },
+  base: { fontSize: 16, lineHeight: 22, letterSpacing: 0, maxScale: 2 },
+  xl: { fontSize: 20, lineHeight: 26, letterSpacing: -0.3, maxScale: 1.7 },
+  '2xl': { fontSize: 24, lineHeight: 30, letterSpacing: -0.5, maxScale: 1.5 },
+  '3xl': { fontSize: 28, lineHeight: 34, letterSpacing: -0.6, maxScale: 1.3 },
+  '4xl': { fontSize: 40, lineHeight: 48, letterSpacing: -1, maxScale: 1.15 },
+  hint: { fontSize: 13, lineHeight: 18, letterSpacing: 0, maxScale: 1.35 },
+  label: { fontSize: 15, lineHeight: 20, letterSpacing: 0, maxScale: 1.35 },
+  button: { fontSize: 17, lineHeight: 22, letterSpacing: 0, maxScale: 1.35 },
+  'button-lg': { fontSize: 21, lineHeight: 28, letterSpacing: 0, maxScale: 1.35 },
 } as const;
 
 export type TextSize = keyof typeof TEXT_SIZES;

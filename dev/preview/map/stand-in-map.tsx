@@ -31,7 +31,6 @@ export const StandInMap = (props: MapViewProps): ReactNode => {
             fill={color}
             fillOpacity={0.15}
             stroke={color}
-            strokeOpacity={0.5}
             pointerEvents="none"
           />
         )}

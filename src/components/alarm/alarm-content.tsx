@@ -10,10 +10,10 @@ import { useIsCompact, useIsLargeText } from '@/hooks/use-window-class';
 import { getPersonMarker } from '@/lib/map-markers';
 import type { CurrentAlarm, SosAlarm } from '@/stores/alarm/store';
 
-import { AlarmBeacon } from './alarm-beacon';
 import { AlarmHeading } from './alarm-heading';
+import { AlarmIcon } from './alarm-icon';
 
-const BEACON_SIZES = {
+const ICON_SIZES = {
   compact: { withMap: 68, withoutMap: 120 },
   regular: { withMap: 116, withoutMap: 200 },
 };
@@ -24,7 +24,7 @@ interface AlarmContentProps {
 
 export const AlarmContent = ({ alarm }: AlarmContentProps): ReactNode => {
   const { colors } = useTheme();
-  const beaconSizes = BEACON_SIZES[useIsCompact() ? 'compact' : 'regular'];
+  const iconSizes = ICON_SIZES[useIsCompact() ? 'compact' : 'regular'];
   const isLargeText = useIsLargeText();
   const event = useEvent(alarm.id);
 
@@ -34,10 +34,10 @@ export const AlarmContent = ({ alarm }: AlarmContentProps): ReactNode => {
   return (
     <>
       {!isLargeText && (
-        <AlarmBeacon
+        <AlarmIcon
           icon={isSounding ? Siren : VolumeX}
           color="alarm"
-          size={marker ? beaconSizes.withMap : beaconSizes.withoutMap}
+          size={marker ? iconSizes.withMap : iconSizes.withoutMap}
           isPulsing={isSounding}
         />
       )}

@@ -9,21 +9,19 @@ import { Text, type TextProps } from '@/components/ui/text';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useIsCompact } from '@/hooks/use-window-class';
 import { joinParts } from '@/lib/formatting';
+import { isLongName } from '@/lib/sos-text';
 import type { TextSize } from '@/lib/theme';
-
-/** The longest name that fits two lines at the largest size. */
-const MAX_SHORT_NAME_LENGTH = 24;
 
 const TEXT_PROPS: TextProps = { color: 'on-fill', className: 'text-center' };
 const CAPTION_PROPS: TextProps = {
   ...TEXT_PROPS,
   size: 'label',
   weight: 'semibold',
-  className: 'text-center tracking-[0.6px]',
+  letterSpacing: 0.6,
 };
 
 const getNameSize = (personName: string, isCompact: boolean): TextSize => {
-  if (personName.length > MAX_SHORT_NAME_LENGTH) return isCompact ? 'button-lg' : '3xl';
+  if (isLongName(personName)) return isCompact ? 'button-lg' : '3xl';
   return isCompact ? '3xl' : '4xl';
 };
 

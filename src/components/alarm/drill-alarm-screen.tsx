@@ -14,7 +14,7 @@ import { useServices } from '@/hooks/use-services';
 import { useIsCompact } from '@/hooks/use-window-class';
 import type { CurrentAlarm } from '@/stores/alarm/store';
 
-import { AlarmBeacon } from './alarm-beacon';
+import { AlarmIcon } from './alarm-icon';
 
 interface DrillAlarmScreenProps {
   alarm: CurrentAlarm;
@@ -31,13 +31,19 @@ export const DrillAlarmScreen = ({ alarm }: DrillAlarmScreenProps): ReactNode =>
   return (
     <View className="flex-1 bg-drill" style={{ paddingTop: insets.top }}>
       <ScrollView contentContainerClassName="grow justify-center gap-3 px-6 py-2">
-        <AlarmBeacon
+        <AlarmIcon
           icon={RadioTower}
           color="drill"
           size={isCompact ? 96 : 180}
           isPulsing={alarm.status === 'sounding'}
         />
-        <Text size="label" weight="semibold" color="on-fill" className="text-center tracking-[2px]">
+        <Text
+          size="label"
+          weight="semibold"
+          color="on-fill"
+          letterSpacing={2}
+          className="text-center"
+        >
           {t('drill.label')}
         </Text>
         <Text role="heading" size="3xl" weight="bold" color="on-fill" className="text-center">

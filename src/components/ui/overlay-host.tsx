@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { IsCoveredContext } from '@/hooks/use-announcement';
 
 import { TouchBlocker } from './touch-blocker';
 
@@ -14,6 +16,7 @@ interface OverlayHostProps {
  */
 export const OverlayHost = ({ overlay, children }: OverlayHostProps): ReactNode => {
   const hasOverlay = Boolean(overlay);
+  const isCovered = useContext(IsCoveredContext);
 
   useEffect(() => {
     if (hasOverlay) Keyboard.dismiss();
@@ -22,7 +25,7 @@ export const OverlayHost = ({ overlay, children }: OverlayHostProps): ReactNode 
   return (
     <View className="flex-1">
       <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
-        {children}
+        <IsCoveredContext value={isCovered || hasOverlay}>{children}</IsCoveredContext>
       </View>
       {hasOverlay && (
         <View collapsable={false} style={StyleSheet.absoluteFill}>

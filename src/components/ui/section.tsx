@@ -15,7 +15,8 @@ export const Section = ({ title, children }: SectionProps): ReactNode => (
       size="xs"
       weight="semibold"
       color="secondary"
-      className="px-1 uppercase tracking-[0.4px]"
+      letterSpacing={0.4}
+      className="px-1 uppercase"
     >
       {title}
     </Text>

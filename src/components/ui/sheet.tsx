@@ -8,10 +8,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTheme } from '@/hooks/use-theme';
-import { useIsKeyboardConstrained } from '@/hooks/use-window-class';
+import { useIsCompact, useIsKeyboardConstrained } from '@/hooks/use-window-class';
 
 import { Text } from './text';
 
@@ -31,8 +32,10 @@ export const Sheet = ({ title, onClose, children, description }: SheetProps): Re
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isCompact = useIsCompact();
   const isKeyboardConstrained = useIsKeyboardConstrained();
   useBackHandler(onClose, useIsFocused());
+  useAnnouncement(title);
 
   return (
     <View className="flex-1" onAccessibilityEscape={onClose}>
@@ -60,7 +63,9 @@ export const Sheet = ({ title, onClose, children, description }: SheetProps): Re
                 {title}
               </Text>
               {description && !isKeyboardConstrained ? (
-                <Text color="secondary">{description}</Text>
+                <Text size={isCompact ? 'label' : 'base'} color="secondary">
+                  {description}
+                </Text>
               ) : null}
             </View>
             {children}

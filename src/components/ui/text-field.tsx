@@ -85,7 +85,6 @@ export const TextField = <Values extends FieldValues>({
         placeholderTextColor={colors.secondary}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        textAlignVertical={isMultiline ? 'top' : 'center'}
         value={value}
         onChangeText={field.onChange}
         onFocus={() => setIsFocused(true)}

@@ -1,57 +1,51 @@
-import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
-import { type ColorToken, type FONT_FAMILIES, TEXT_SIZES, type TextSize } from '@/lib/theme';
-
-const getTextClassName = tva({
-  variants: {
-    size: {
-      xs: 'text-xs',
-      sm: 'text-sm',
-      base: 'text-base',
-      xl: 'text-xl tracking-[-0.3px]',
-      '2xl': 'text-2xl tracking-[-0.5px]',
-      '3xl': 'text-3xl tracking-[-0.6px]',
-      '4xl': 'text-4xl tracking-[-1px]',
-      hint: 'text-hint',
-      label: 'text-label',
-      button: 'text-button',
-      'button-lg': 'text-button-lg',
-    },
-    weight: {
-      regular: 'font-inter-regular',
-      semibold: 'font-inter-semibold',
-      bold: 'font-inter-bold',
-    },
-  },
-});
-
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+import { type ColorToken, FONT_FAMILIES, TEXT_SIZES, type TextSize } from '@/lib/theme';
 
 export interface TextProps extends Omit<NativeTextProps, 'style'> {
   size?: TextSize;
   weight?: keyof typeof FONT_FAMILIES;
   color?: ColorToken;
+  letterSpacing?: number;
   /** Gives every digit the same width, so that a changing number does not shift. */
   isTabular?: boolean;
 }
 
+/**
+ * Applies the system font scale itself, because on Android `maxFontSizeMultiplier` limits the font
+ * size but not the line height.
+ */
 export const Text = ({
   size = 'base',
   weight = 'regular',
   color = 'foreground',
+  letterSpacing = TEXT_SIZES[size].letterSpacing,
   isTabular = false,
-  className,
+  allowFontScaling = true,
   ...props
 }: TextProps): ReactNode => {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { fontSize, lineHeight, maxScale } = TEXT_SIZES[size];
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
+
   return (
     <NativeText
-      className={getTextClassName({ size, weight, class: className })}
-      style={[{ color: colors[color] }, isTabular && styles.tabular]}
-      maxFontSizeMultiplier={TEXT_SIZES[size].maxScale}
+      allowFontScaling={false}
+      style={{
+        color: colors[color],
+        fontFamily: FONT_FAMILIES[weight],
+        fontSize: fontSize * scale,
+        fontVariant: isTabular ? ['tabular-nums'] : undefined,
+        letterSpacing,
+        lineHeight: lineHeight * scale,
+      }}
       {...props}
     />
   );

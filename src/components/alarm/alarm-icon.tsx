@@ -31,7 +31,7 @@ const PulseRings = (): ReactNode => {
   );
 };
 
-interface AlarmBeaconProps {
+interface AlarmIconProps {
   icon: LucideIcon;
   color: ColorToken;
   /** The diameter of the outer ring. */
@@ -39,7 +39,7 @@ interface AlarmBeaconProps {
   isPulsing: boolean;
 }
 
-export const AlarmBeacon = ({ icon, color, size, isPulsing }: AlarmBeaconProps): ReactNode => (
+export const AlarmIcon = ({ icon, color, size, isPulsing }: AlarmIconProps): ReactNode => (
   <View className="self-center" style={{ width: size, height: size, padding: size / 6 }}>
     {isPulsing && <PulseRings />}
     <View className="flex-1 items-center justify-center rounded-full bg-on-fill">
