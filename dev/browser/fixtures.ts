@@ -44,6 +44,10 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
       if (message.type() === 'error' && !isExpected) errors.push(message.text());
     });
 
+    // Waits out the blocker before each action. Playwright's own retries would scroll the page.
+    const touchBlocker = page.getByTestId('touch-blocker').filter({ visible: true }).first();
+    await page.addLocatorHandler(touchBlocker, () => touchBlocker.waitFor({ state: 'hidden' }));
+
     await page.goto(previewUrl);
     await provide(createPhone(page, community, text.ownLabel));
     expect(errors).toEqual([]);

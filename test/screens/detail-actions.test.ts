@@ -141,4 +141,25 @@ describe('resolving', () => {
     await phone.receiveEvents(createCancelledEvent());
     expect(screen.getByText('Cancelled by sender')).toBeVisible();
   });
+
+  it('shows the typed note when the SOS ends before it is submitted', async () => {
+    const phone = await renderResolveSheet();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Gate was forced');
+    await phone.receiveEvents(createCancelledEvent());
+    expect(screen.getByRole('alert', { name: /Your note wasn't sent/ })).toHaveTextContent(
+      /Gate was forced/
+    );
+  });
+
+  it('does not report a submitted note as a draft', async () => {
+    await renderResolveSheet();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'All clear');
+    await pressButton('Resolve');
+    expect(screen.queryByText(/Your note wasn't sent/)).toBeNull();
+  });
+
+  it('leaves a long name out of the title', async () => {
+    await renderResolveSheet(createEvent({ personName: 'Nomathemba van der Westhuizen' }));
+    expect(screen.getByRole('heading')).toHaveTextContent('Resolve this SOS?');
+  });
 });

@@ -183,6 +183,12 @@ describe('a closed event', () => {
     expect(screen.getByText('Police needed')).toBeVisible();
   });
 
+  it('says that another SOS is still active', async () => {
+    const closedEvent = createCancelledEvent();
+    await renderDetail(closedEvent, { events: [closedEvent, createEvent({ id: 'sos-2' })] });
+    expect(screen.getByText('1 other SOS is still active')).toBeVisible();
+  });
+
   it('shows the timeline in order', async () => {
     const responders = [
       createResponder({ startedAt: getPastTimestamp(30), arrivedAt: getPastTimestamp(10) }),

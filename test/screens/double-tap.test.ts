@@ -40,4 +40,11 @@ describe('touches', () => {
       expect(areTouchesBlocked()).toBe(true);
     }
   );
+
+  it('are blocked after going back to a screen', async () => {
+    await renderPhone({ url: '/permissions' });
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    await pressButton('Done');
+    expect(areTouchesBlocked()).toBe(true);
+  });
 });

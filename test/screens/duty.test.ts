@@ -33,6 +33,18 @@ describe('without alerts', () => {
     expect(screen.getByText('On duty')).toBeVisible();
   });
 
+  it.each([
+    ['android', { id: 'location', state: 'denied' }, /^This phone sounds a siren/],
+    ['android', { id: 'notifications', state: 'denied' }, /^This phone could miss an SOS/],
+    ['ios', { id: 'location', state: 'denied' }, /^This phone could miss an SOS/],
+    ['ios', { id: 'criticalAlerts', state: 'unavailable' }, /^Keep the ringer on/],
+  ] as const)('on %s with %j says %s', async (os, status, expectedBody) => {
+    const phone = await renderPhone({ os });
+    await phone.setPermissions(status);
+    expect(screen.getByText(EMPTY_MESSAGE)).toBeVisible();
+    expect(screen.getByText(expectedBody)).toBeVisible();
+  });
+
   it('shows the label and the number of phones on duty', async () => {
     await renderPhone();
     expect(screen.getByText('Gate 2 · 4 phones on duty')).toBeVisible();

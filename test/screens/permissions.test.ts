@@ -39,6 +39,22 @@ describe('permission gate', () => {
     expect(screen.getByText(/^2 settings could make you miss an SOS/)).toBeVisible();
   });
 
+  it.each([
+    ['denied', 'Allow location to respond'],
+    ['approximate', 'Let your team find you'],
+  ] as const)('warns of no missed SOS when only location is %s', async (state, expectedHeading) => {
+    const phone = await renderPhone({ url });
+    await phone.setPermissions({ id: 'location', state });
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
+    expect(screen.queryByText(/miss an SOS/)).toBeNull();
+  });
+
+  it('warns of a missed SOS when an iPhone without push has no location', async () => {
+    const phone = await renderPhone({ os: 'ios', url });
+    await phone.setPermissions({ id: 'location', state: 'denied' });
+    expect(screen.getByText(/^1 setting could make you miss an SOS/)).toBeVisible();
+  });
+
   it('gives advice instead of a Fix button when critical alerts are unavailable', async () => {
     const phone = await renderPhone({ os: 'ios', url });
     await phone.setPermissions({ id: 'criticalAlerts', state: 'unavailable' });

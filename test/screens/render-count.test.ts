@@ -30,7 +30,7 @@ describe('Duty home', () => {
     const texts = await getRenderedTexts(() =>
       phone.receiveEvents({ ...olderEvent, version: 2, lat: -26 })
     );
-    expect(texts).toEqual(['Peter Vos', '6 min ago', '423 m S', 'Nobody responding']);
+    expect(texts).toEqual(['Peter Vos', '6 min ago', '423\u00a0m S', 'Nobody responding']);
   });
 
   it("re-renders only the distances for this phone's position update", async () => {
@@ -39,7 +39,7 @@ describe('Duty home', () => {
     const texts = await getRenderedTexts(() =>
       applyUpdate(() => platform.locationProvider.emitFix(fix))
     );
-    expect(texts).toEqual(['309 m NE', '345 m S']);
+    expect(texts).toEqual(['309\u00a0m NE', '345\u00a0m S']);
   });
 
   it('re-renders only the changed time label for a tick', async () => {

@@ -70,6 +70,16 @@ test('offline', async ({ captureScreen, community, context, page, phone, text })
   await captureScreen('detail-cancelled');
 });
 
+test('cancelled while a note is typed', async ({ captureScreen, community, page, phone }) => {
+  const sosId = await community.triggerSos();
+  await phone.pressButton('View');
+  await phone.pressButton('Resolve');
+  await page.getByLabel('Note').fill(NOTE);
+  await community.integration.cancelSos(sosId);
+  await phone.expectText('Cancelled by sender');
+  await captureScreen('detail-cancelled-with-draft');
+});
+
 test('10 responders', async ({ captureScreen, community, page, phone }) => {
   const sosId = await community.triggerSos();
   await phone.pressButton('View');

@@ -24,6 +24,9 @@ test('permission gate', async ({ captureScreen, phone }) => {
   );
   await captureScreen('permissions-approximate');
 
+  await phone.setPermissions({ id: 'location', state: 'denied' });
+  await captureScreen('permissions-location-denied');
+
   const ids = ['notifications', 'doNotDisturb', 'fullScreenAlarm', 'battery', 'location'] as const;
   await phone.setPermissions(...ids.map((id) => ({ id, state: 'denied' as const })));
   await captureScreen('permissions-all-missing');

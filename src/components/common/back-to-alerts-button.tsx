@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 
-export const BackToAlertsButton = (): ReactNode => {
+interface BackToAlertsButtonProps {
+  variant?: 'outline' | 'primary';
+}
+
+export const BackToAlertsButton = ({ variant = 'outline' }: BackToAlertsButtonProps): ReactNode => {
   const { t } = useTranslation();
   return (
     <Button
-      variant="outline"
+      variant={variant}
       label={t('common.backToAlerts')}
       onPress={() => router.dismissTo('/')}
     />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SosEvent } from '@/api/types';
 import { Text, type TextProps } from '@/components/ui/text';
 import { useRelativePosition } from '@/hooks/use-relative-position';
-import { formatCoordinates } from '@/lib/formatting';
+import { formatCoordinates, isolateText } from '@/lib/formatting';
 import { getCoordinates } from '@/lib/geo';
 
 interface LocationSummaryProps extends TextProps {
@@ -27,7 +27,7 @@ export const LocationSummary = ({ event, ...props }: LocationSummaryProps): Reac
       <Text size={props.size} color={props.color} weight="semibold">
         {relativePosition}
       </Text>
-      {description !== null && ` · ${description}`}
+      {description !== null && ` · ${isolateText(description)}`}
     </Text>
   );
 };

@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/ui/overlay-host';
+import { TouchBlocker } from '@/components/ui/touch-blocker';
 import { useAppStore } from '@/hooks/use-app-store';
 
 import { UnlockPrompt } from './unlock-prompt';
@@ -23,6 +25,7 @@ export const Screen = ({
   isUnderStatusBar = false,
 }: ScreenProps): ReactNode => {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const isLocked = useAppStore('device', (state) => state.isLocked);
 
   return (
@@ -31,6 +34,7 @@ export const Screen = ({
         <View className="flex-1 bg-page" style={{ paddingTop: isUnderStatusBar ? 0 : insets.top }}>
           {children}
         </View>
+        {isFocused && <TouchBlocker />}
       </OverlayHost>
     </OverlayHost>
   );

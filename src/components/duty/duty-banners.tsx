@@ -8,6 +8,7 @@ import { OfflineBar } from '@/components/common/offline-bar';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useAppStore } from '@/hooks/use-app-store';
+import { useIsForegroundOnly } from '@/hooks/use-is-foreground-only';
 import { getPermissionWarning } from '@/lib/permission-text';
 import { isPermissionMissing } from '@/stores/device';
 
@@ -15,8 +16,7 @@ import { isPermissionMissing } from '@/stores/device';
 export const DutyBanners = (): ReactNode => {
   const { t } = useTranslation();
   const statuses = useAppStore('device', (state) => state.permissions);
-  const runsInBackground = useAppStore('device', (state) => state.runsInBackground);
-  const pushEnabled = useAppStore('session', (state) => state.pushEnabled);
+  const isForegroundOnly = useIsForegroundOnly();
   const permissionWarning = getPermissionWarning(t, statuses.filter(isPermissionMissing));
 
   return (
@@ -37,7 +37,7 @@ export const DutyBanners = (): ReactNode => {
           }
         />
       )}
-      {runsInBackground === false && !pushEnabled && (
+      {isForegroundOnly && (
         <Banner
           tone="warning"
           icon={Smartphone}

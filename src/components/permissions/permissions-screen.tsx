@@ -33,10 +33,7 @@ export const PermissionsScreen = (): ReactNode => {
   return (
     <Screen>
       <ScrollView contentContainerClassName="gap-3 p-4">
-        <PermissionsHeader
-          missingCount={missingStatuses.length}
-          hasUnavailablePermission={unavailableStatus !== undefined}
-        />
+        <PermissionsHeader statuses={statuses} />
         {!isComplete && <Card>{missingStatuses.map(renderRow)}</Card>}
         {unavailableStatus && (
           <Banner tone="warning" icon={BellRing} {...getPermissionText(t, unavailableStatus)} />
@@ -47,7 +44,7 @@ export const PermissionsScreen = (): ReactNode => {
           </Section>
         )}
       </ScrollView>
-      <Footer>
+      <Footer className="border-t border-outline">
         <Button
           variant={isComplete ? 'primary' : 'outline'}
           label={t(isComplete ? 'permissions.done' : 'permissions.continue')}

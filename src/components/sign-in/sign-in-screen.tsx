@@ -39,6 +39,7 @@ export const SignInScreen = (): ReactNode => {
   const isLockedOut = problem?.type === 'locked';
   const isPinDisabled = isLockedOut || isSubmitting;
   const isSpaceLimited = isCompact || isLargeText || isKeyboardVisible;
+  const showsHints = !(problem && isSpaceLimited);
   const gapClassName = isCompact ? 'gap-2' : 'gap-3';
 
   const updatePin = (getNextPin: (currentPin: string) => string): void => {
@@ -62,7 +63,7 @@ export const SignInScreen = (): ReactNode => {
         >
           <View className={cn('gap-1', !isSpaceLimited && 'pb-2')}>
             <BrandHeader isInline={isSpaceLimited} />
-            {!(problem && isSpaceLimited) && (
+            {showsHints && (
               <Text size={isCompact ? 'sm' : 'base'} color="secondary" className="text-center">
                 {t('signIn.instruction')}
               </Text>
@@ -83,9 +84,11 @@ export const SignInScreen = (): ReactNode => {
               placeholder={t(isLargeText ? 'guardLabel.title' : 'guardLabel.placeholder')}
               maxLength={MAX_LABEL_LENGTH}
             />
-            <Text size="xs" color="secondary" className="px-1">
-              {t('guardLabel.signInHint')}
-            </Text>
+            {showsHints && (
+              <Text size="xs" color="secondary" className="px-1">
+                {t('guardLabel.signInHint')}
+              </Text>
+            )}
           </View>
         </ScrollView>
         <Footer className={cn('pt-2', gapClassName)}>

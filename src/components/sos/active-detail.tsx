@@ -10,13 +10,11 @@ import { useClockTimeFormatter } from '@/hooks/use-time';
 import { useIsLargeText } from '@/hooks/use-window-class';
 import { joinParts } from '@/lib/formatting';
 import { getCoordinates } from '@/lib/geo';
+import { isLongName } from '@/lib/sos-text';
 
 import { DirectionsButton } from './directions-button';
 import { LocationCard } from './location-card';
 import { ResponderList } from './responder-list';
-
-/** The longest name that leaves room for the Directions button beside it. */
-const MAX_INLINE_NAME_LENGTH = 24;
 
 interface ActiveDetailProps {
   event: SosEvent;
@@ -26,7 +24,7 @@ export const ActiveDetail = ({ event }: ActiveDetailProps): ReactNode => {
   const { t } = useTranslation();
   const formatTime = useClockTimeFormatter();
   const isLargeText = useIsLargeText();
-  const isStacked = isLargeText || event.personName.length > MAX_INLINE_NAME_LENGTH;
+  const isStacked = isLargeText || isLongName(event.personName);
   const triggerText = t('sos.triggeredAt', { time: formatTime(Date.parse(event.triggeredAt)) });
 
   return (

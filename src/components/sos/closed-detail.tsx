@@ -1,8 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -12,16 +10,17 @@ import { BackToAlertsButton } from '@/components/common/back-to-alerts-button';
 import { FLAG_APPEARANCE } from '@/components/common/flag-appearance';
 import { Footer } from '@/components/common/footer';
 import { Badge } from '@/components/ui/badge';
-import { Banner } from '@/components/ui/banner';
+import { Hint } from '@/components/ui/hint';
 import { Text } from '@/components/ui/text';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useUnsentActions } from '@/hooks/use-events';
+import { useActiveSosIds, useUnsentActions } from '@/hooks/use-events';
 import { useClockTimeFormatter } from '@/hooks/use-time';
 import { useIsLargeText } from '@/hooks/use-window-class';
 import { formatDuration, joinParts } from '@/lib/formatting';
 import { getClosureTime, SOS_FLAGS } from '@/lib/sos-rules';
-import { getClosureText } from '@/lib/sos-text';
+import { isLongName } from '@/lib/sos-text';
 
+import { ClosureBanners } from './closure-banners';
 import { Timeline } from './timeline';
 import { UnsentNotice } from './unsent-notice';
 
@@ -35,10 +34,10 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
   const formatTime = useClockTimeFormatter();
   const isLargeText = useIsLargeText();
   const isOnline = useAppStore('connection', (state) => state.status === 'online');
+  const activeCount = useActiveSosIds().length;
   const unsentActions = useUnsentActions(event.id);
   const isUnsent = unsentActions.some(({ type }) => type === 'resolve');
 
-  const isResolved = event.status === 'resolved';
   const flags = SOS_FLAGS.filter((flag) => event[flag]);
   const triggerTime = Date.parse(event.triggeredAt);
   const timeSummary = joinParts(
@@ -51,27 +50,14 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
       <ScrollView contentContainerClassName="gap-3 px-4 py-3">
         <View className={cn('gap-3', isLargeText && 'flex-col-reverse')}>
           <View>
-            <Text role="heading" size="2xl" weight="bold">
+            <Text role="heading" size={isLongName(event.personName) ? 'xl' : '2xl'} weight="bold">
               {event.personName}
             </Text>
             <Text size="sm" color="secondary">
               {timeSummary}
             </Text>
           </View>
-          {isUnsent && !isOnline && (
-            <Banner
-              tone="warning"
-              icon={CloudOff}
-              title={t('actions.unsent')}
-              body={t('closure.unsentBody')}
-            />
-          )}
-          <Banner
-            tone={isResolved ? 'success' : 'neutral'}
-            icon={isResolved ? CircleCheck : CircleX}
-            title={getClosureText(t, event)}
-            body={event.resolveNote}
-          />
+          <ClosureBanners event={event} isResolvedOffline={isUnsent && !isOnline} />
         </View>
         {(flags.length > 0 || event.locationDescription !== null) && (
           <View className="flex-row flex-wrap gap-1.5">
@@ -85,9 +71,16 @@ export const ClosedDetail = ({ event }: ClosedDetailProps): ReactNode => {
         )}
         <Timeline event={event} />
       </ScrollView>
-      <Footer>
+      <Footer className="border-t border-outline">
         {isUnsent && isOnline && <UnsentNotice actions={unsentActions} />}
-        <BackToAlertsButton />
+        {activeCount > 0 && (
+          <Hint
+            icon={Siren}
+            color="error"
+            text={t('closure.otherActiveCount', { count: activeCount })}
+          />
+        )}
+        <BackToAlertsButton variant={activeCount > 0 ? 'primary' : 'outline'} />
       </Footer>
     </>
   );

@@ -12,7 +12,7 @@ import { useUnsentActions } from '@/hooks/use-events';
 import { useServices } from '@/hooks/use-services';
 
 const getToggleClassName = tva({
-  base: 'flex-1 flex-row items-center justify-center gap-1.5 rounded-xl',
+  base: 'flex-1 flex-row items-center justify-center gap-1 rounded-xl',
   variants: {
     // The padding makes up for the border's width, so that toggling moves nothing.
     tone: {
@@ -52,7 +52,7 @@ export const FlagToggle = ({ event, flag }: FlagToggleProps): ReactNode => {
       className={getToggleClassName({ tone: isChecked ? tone : 'off', isUnsent })}
       onPress={toggleFlag}
     >
-      <Icon as={isChecked ? Check : icon} color={color} />
+      <Icon as={isChecked ? Check : icon} color={color} size={18} />
       <Text size="label" weight="semibold" color={color} className="shrink">
         {t(`flags.${flag}.name`)}
       </Text>

@@ -11,8 +11,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useNoteDrafts } from '@/hooks/use-note-drafts';
 import { useServices } from '@/hooks/use-services';
-import { useIsKeyboardConstrained } from '@/hooks/use-window-class';
+import { useIsKeyboardConstrained, useIsLargeText } from '@/hooks/use-window-class';
+import { isolateText } from '@/lib/formatting';
 import { MAX_NOTE_LENGTH } from '@/lib/input-rules';
+import { isLongName } from '@/lib/sos-text';
 
 interface ResolveSheetProps {
   event: SosEvent;
@@ -23,11 +25,16 @@ export const ResolveSheet = ({ event, onClose }: ResolveSheetProps): ReactNode =
   const { t } = useTranslation();
   const { actions, playHaptic } = useServices();
   const isKeyboardConstrained = useIsKeyboardConstrained();
+  const isLargeText = useIsLargeText();
   const noteDrafts = useNoteDrafts();
   const { control, getValues, subscribe } = useForm({
     defaultValues: { note: noteDrafts.get(event.id) ?? '' },
   });
   const hasArrival = event.responders.some(({ state }) => state === 'arrived');
+  const title =
+    isLargeText || isLongName(event.personName)
+      ? t('resolve.shortTitle')
+      : t('resolve.title', { personName: isolateText(event.personName) });
 
   useEffect(
     () =>
@@ -41,15 +48,12 @@ export const ResolveSheet = ({ event, onClose }: ResolveSheetProps): ReactNode =
   const resolveEvent = (): void => {
     playHaptic('success');
     actions.resolveEvent(event.id, getValues('note'));
+    noteDrafts.delete(event.id);
     onClose();
   };
 
   return (
-    <Sheet
-      title={t('resolve.title', { personName: event.personName })}
-      description={t('resolve.body')}
-      onClose={onClose}
-    >
+    <Sheet title={title} description={t('resolve.body')} onClose={onClose}>
       {!hasArrival && !isKeyboardConstrained && (
         <Banner tone="warning" icon={TriangleAlert} title={t('resolve.nobodyArrived')} />
       )}

@@ -5,19 +5,30 @@ import {
   formatDuration,
   formatFix,
   formatRelativePosition,
+  joinParts,
 } from '../formatting';
 import { createI18n } from '../i18n';
 
 const t = createI18n().getFixedT(null, 'screens');
 const position = { lat: -25.9962, lng: 28.0305 };
 
+describe('joinParts', () => {
+  it('leaves out empty parts', () => {
+    expect(joinParts('Gate 2 🚓', null, '', false, '02:14')).toBe('Gate 2 🚓 · 02:14');
+  });
+
+  it.each(['بوابة 2', 'שער 2'])('isolates the right-to-left part %s', (label) => {
+    expect(joinParts(label, '4 phones')).toBe(`\u200e\u2068${label}\u2069 · 4 phones`);
+  });
+});
+
 describe('formatDistance', () => {
   it.each([
-    [0.4, '0 m'],
-    [999.4, '999 m'],
-    [999.6, '1.0 km'],
-    [1249, '1.2 km'],
-    [12_360, '12.4 km'],
+    [0.4, '0\u00a0m'],
+    [999.4, '999\u00a0m'],
+    [999.6, '1.0\u00a0km'],
+    [1249, '1.2\u00a0km'],
+    [12_360, '12.4\u00a0km'],
   ])('formats %d m as %s', (distanceM, expected) => {
     expect(formatDistance(t, distanceM)).toBe(expected);
   });
@@ -25,11 +36,11 @@ describe('formatDistance', () => {
 
 describe('formatRelativePosition', () => {
   it('adds the compass direction', () => {
-    expect(formatRelativePosition(t, position, { ...position, lng: 28.0295 })).toBe('100 m W');
+    expect(formatRelativePosition(t, position, { ...position, lng: 28.0295 })).toBe('100\u00a0m W');
   });
 
   it('gives no direction for the same point', () => {
-    expect(formatRelativePosition(t, position, position)).toBe('0 m');
+    expect(formatRelativePosition(t, position, position)).toBe('0\u00a0m');
   });
 });
 
