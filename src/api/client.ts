@@ -23,6 +23,8 @@ export interface ApiRequest {
   headers?: Record<string, string | undefined>;
   /** Replaces the current session's token. Null sends none. */
   token?: string | null;
+  /** Aborts the request before its timeout. */
+  signal?: AbortSignal;
 }
 
 export interface ApiClient {
@@ -49,11 +51,13 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
   const sessionEnded = createEmitter<SessionEndReason>();
 
   const sendWithTimeout = async (
-    { method, path, body, headers }: ApiRequest,
+    { method, path, body, headers, signal }: ApiRequest,
     token: string | null
   ): Promise<AxiosResponse<unknown>> => {
     const controller = new AbortController();
-    const cancelTimeout = scheduler.setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const abortRequest = (): void => controller.abort();
+    const cancelTimeout = scheduler.setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    signal?.addEventListener('abort', abortRequest);
     try {
       return await http.request({
         method,
@@ -68,6 +72,7 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
       throw new RequestError(`${method} ${path} failed with code=${code ?? 'unknown'}`);
     } finally {
       cancelTimeout();
+      signal?.removeEventListener('abort', abortRequest);
     }
   };
 

@@ -47,7 +47,7 @@ const getRefusalReason = (problem: Problem, action: QueuedAction): Refusal['reas
 
 /** Sends the queue one action at a time. An action leaves it only when confirmed or refused. */
 export const startActionReplay = (context: ServiceContext): void => {
-  const { client, stores, t } = context;
+  const { stores, t } = context;
 
   const dequeueAction = (event: SosEvent | undefined, refusal?: Refusal): void => {
     // Merging first keeps the action's effect on screen throughout.
@@ -74,7 +74,7 @@ export const startActionReplay = (context: ServiceContext): void => {
     });
   };
 
-  const replayTask = createServerTask(context, 'replayAction', async () => {
+  const replayTask = createServerTask(context, 'replayAction', async (client) => {
     const [action] = stores.actionQueue.getState().actions;
     if (!action) return;
     try {

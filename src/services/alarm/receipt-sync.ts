@@ -7,9 +7,9 @@ import { createServerTask } from '../tasks/server-task';
 
 /** Tells the server of each SOS that has sounded on this phone. */
 export const startReceiptSync = (context: ServiceContext): void => {
-  const { client, stores } = context;
+  const { stores } = context;
 
-  const sendTask = createServerTask(context, 'sendReceipts', async () => {
+  const sendTask = createServerTask(context, 'sendReceipts', async (client) => {
     for (const sosId of stores.alarmHistory.getState().pendingReceiptSosIds) {
       try {
         await sendReceipt(client, sosId);

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { ApiClient } from '@/api/client';
 import { hasProblemCode } from '@/api/errors';
 import { sendPosition } from '@/api/sos';
 import type { SosEvent } from '@/api/types';
@@ -23,7 +24,7 @@ export const startPositionSharing = (
   context: ServiceContext,
   displayedEvents: DisplayedEvents
 ): void => {
-  const { client, platform, serverClock, stores } = context;
+  const { platform, serverClock, stores } = context;
   const intervalTimer = createTimer(platform.scheduler);
   const sharingEndTimer = createTimer(platform.scheduler);
   const dueSosIds = new Set<string>();
@@ -34,7 +35,11 @@ export const startPositionSharing = (
     return platform.clock.getMonotonicTime() - fixTime < MAX_FIX_AGE_MS ? position : null;
   };
 
-  const uploadPosition = async (sosId: string, position: Coordinates): Promise<void> => {
+  const uploadPosition = async (
+    client: ApiClient,
+    sosId: string,
+    position: Coordinates
+  ): Promise<void> => {
     dueSosIds.delete(sosId);
     try {
       await sendPosition(client, sosId, position);
@@ -48,12 +53,12 @@ export const startPositionSharing = (
     }
   };
 
-  const uploadTask = createServerTask(context, 'uploadPosition', async () => {
+  const uploadTask = createServerTask(context, 'uploadPosition', async (client) => {
     const position = getCurrentPosition();
     // A queued action may be the one that creates the responder.
     if (!position || stores.actionQueue.getState().actions.length > 0) return;
     const sosIds = stores.location.getState().sharedSosIds.filter((id) => dueSosIds.has(id));
-    await Promise.all(sosIds.map((sosId) => uploadPosition(sosId, position)));
+    await Promise.all(sosIds.map((sosId) => uploadPosition(client, sosId, position)));
   });
 
   const requestUpload = (): void => {

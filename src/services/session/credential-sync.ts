@@ -5,6 +5,7 @@ import { onFieldChange } from '@/stores/on-field-change';
 import { decodeStoredValue, encodeStoredValue } from '@/stores/persistence/stored-value';
 
 import type { ServiceContext } from '../context';
+import { createRequestTask } from '../tasks/request-task';
 import { createRetryingTask } from '../tasks/retrying-task';
 import { endSession, showOffDutyNotice } from './session-lifecycle';
 
@@ -12,7 +13,7 @@ const CREDENTIALS_KEY = 'credentials';
 
 /** Keeps the tokens in secure storage, and ends signed-out sessions on the server. */
 export const startCredentialSync = (context: ServiceContext): void => {
-  const { client, platform, stores } = context;
+  const { platform, stores } = context;
   let isLoaded = false;
 
   /** The guard may have signed out or in while secure storage was unreadable. */
@@ -61,7 +62,7 @@ export const startCredentialSync = (context: ServiceContext): void => {
     await platform.secureStorage.setItem(CREDENTIALS_KEY, text);
   });
 
-  const signOutTask = createRetryingTask(platform, 'deleteSignedOutSessions', async () => {
+  const signOutTask = createRequestTask(context, 'deleteSignedOutSessions', async (client) => {
     for (const token of stores.credentials.getState().signedOutTokens) {
       try {
         await deleteSession(client, token);
@@ -76,6 +77,5 @@ export const startCredentialSync = (context: ServiceContext): void => {
 
   stores.credentials.subscribe(writeTask.run);
   onFieldChange(stores.credentials, 'signedOutTokens', signOutTask.run);
-  platform.networkMonitor.onChange(signOutTask.run);
   readTask.run();
 };

@@ -11,13 +11,13 @@ const MAX_REGISTRATION_RETRY_DELAY_MS = 60_000;
 
 /** Keeps the session's label, push device id and critical-alert setting current on the server. */
 export const startProfileSync = (context: ServiceContext): void => {
-  const { client, platform, stores } = context;
+  const { platform, stores } = context;
 
   // The task also runs on every reconnect, which must not cost the server a write.
   let revision = 0;
   let confirmedRevision = 0;
 
-  const updateTask = createServerTask(context, 'updateSession', async () => {
+  const updateTask = createServerTask(context, 'updateSession', async (client) => {
     if (revision === confirmedRevision) return;
     const sentRevision = revision;
     const device = stores.device.getState();

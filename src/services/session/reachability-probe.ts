@@ -2,20 +2,18 @@ import { getHealth } from '@/api/health';
 import { onFieldChange } from '@/stores/on-field-change';
 
 import type { ServiceContext } from '../context';
-import { createRetryingTask, type RetryingTask } from '../tasks/retrying-task';
+import { createRequestTask } from '../tasks/request-task';
+import type { RetryingTask } from '../tasks/retrying-task';
 import { createTimer } from '../tasks/timer';
 
 const PROBE_INTERVAL_MS = 5000;
 
 /** While PIN entry is visible, asks the server itself whether it can be reached. */
-export const startReachabilityProbe = ({
-  client,
-  platform,
-  stores,
-}: ServiceContext): RetryingTask => {
+export const startReachabilityProbe = (context: ServiceContext): RetryingTask => {
+  const { platform, stores } = context;
   const timer = createTimer(platform.scheduler);
 
-  const probeTask = createRetryingTask(platform, 'probeServer', async () => {
+  const probeTask = createRequestTask(context, 'probeServer', async (client) => {
     timer.cancel();
     if (stores.session.getState().isSignedIn || !stores.device.getState().isForeground) return;
     try {
@@ -30,7 +28,6 @@ export const startReachabilityProbe = ({
 
   onFieldChange(stores.session, 'isSignedIn', probeTask.run);
   onFieldChange(stores.device, 'isForeground', probeTask.run);
-  platform.networkMonitor.onChange(probeTask.run);
   probeTask.run();
   return probeTask;
 };

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@/api/client';
 import { hasProblemCode } from '@/api/errors';
 import { getSosEvent } from '@/api/sos';
 import type { SosEvent } from '@/api/types';
@@ -16,10 +17,10 @@ export interface EventLookup {
 
 /** Fetches by id the events that a push announced, and those that left the active list. */
 export const startEventLookup = (context: ServiceContext): EventLookup => {
-  const { client, stores } = context;
+  const { stores } = context;
   let unlistedSosIds = new Set<string>();
 
-  const fetchEvent = async (sosId: string): Promise<void> => {
+  const fetchEvent = async (client: ApiClient, sosId: string): Promise<void> => {
     try {
       const event = await getSosEvent(client, sosId);
       stores.sos.setState((state) => mergeEvents(state, [event]));
@@ -33,9 +34,10 @@ export const startEventLookup = (context: ServiceContext): EventLookup => {
     unlistedSosIds.delete(sosId);
   };
 
-  const lookupTask = createServerTask(context, 'fetchEvents', async () => {
+  const lookupTask = createServerTask(context, 'fetchEvents', async (client) => {
     const pushedSosIds = stores.alarmHistory.getState().pushMessages.map(({ sosId }) => sosId);
-    await Promise.all([...pushedSosIds, ...unlistedSosIds].map(fetchEvent));
+    const sosIds = [...pushedSosIds, ...unlistedSosIds];
+    await Promise.all(sosIds.map((sosId) => fetchEvent(client, sosId)));
   });
   onFieldChange(stores.alarmHistory, 'pushMessages', lookupTask.run);
 
@@ -51,5 +53,5 @@ export const startEventLookup = (context: ServiceContext): EventLookup => {
     lookupTask.run();
   };
 
-  return { applyActiveEvents, fetchEvent };
+  return { applyActiveEvents, fetchEvent: (sosId) => fetchEvent(context.client, sosId) };
 };

@@ -11,7 +11,7 @@ const EXPIRY_INTERVAL_MS = 60_000;
 
 /** Keeps the closed events of the last 12 hours, including those that closed during an outage. */
 export const startHistorySync = (context: ServiceContext): RetryingTask => {
-  const { client, platform, serverClock, stores } = context;
+  const { platform, serverClock, stores } = context;
 
   const removeExpiredEvents = (): void => {
     platform.scheduler.setTimeout(removeExpiredEvents, EXPIRY_INTERVAL_MS);
@@ -23,7 +23,7 @@ export const startHistorySync = (context: ServiceContext): RetryingTask => {
   removeExpiredEvents();
 
   // Only screens read the history, so phones in the background add no load to a mass reconnect.
-  const fetchTask = createServerTask(context, 'fetchHistory', async () => {
+  const fetchTask = createServerTask(context, 'fetchHistory', async (client) => {
     if (!stores.device.getState().isForeground) return;
     const { events } = await listSosEvents(client, 'closed');
     stores.sos.setState((state) => mergeEvents(state, events));

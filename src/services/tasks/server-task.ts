@@ -1,20 +1,19 @@
 import { onFieldChange } from '@/stores/on-field-change';
 
 import type { ServiceContext } from '../context';
-import { createRetryingTask, type RetryingTask } from './retrying-task';
+import { createRequestTask, type RequestOperation } from './request-task';
+import type { RetryingTask } from './retrying-task';
 
-/** A retrying task that needs a session. It also runs when the token loads and on reconnect. */
+/** A request task that skips `operation` without a session token, and runs when the token loads. */
 export const createServerTask = (
-  { platform, stores }: ServiceContext,
+  context: ServiceContext,
   name: string,
-  operation: () => Promise<void>
+  operation: RequestOperation
 ): RetryingTask => {
-  const task = createRetryingTask(platform, name, async () => {
-    if (stores.credentials.getState().token !== null) await operation();
+  const { credentials } = context.stores;
+  const task = createRequestTask(context, name, async (client) => {
+    if (credentials.getState().token !== null) await operation(client);
   });
-  onFieldChange(stores.credentials, 'token', task.run);
-  onFieldChange(stores.connection, 'status', (status) => {
-    if (status === 'online') task.run();
-  });
+  onFieldChange(credentials, 'token', task.run);
   return task;
 };
