@@ -101,7 +101,7 @@ export const createAppServices = (platform: Platform, config: AppConfig): AppSer
   startActionReplay(context);
 
   startReceiptSync(context);
-  const alarm = startAlarmService(context, actions.startResponding);
+  const alarm = startAlarmService(context, displayedEvents, actions.startResponding);
   const drill = createDrillService(context, alarm.soundDrill);
   platform.pushGateway.onMessage((message) =>
     'drillId' in message ? drill.handleDrill(message.drillId) : alarm.handlePushMessage(message)

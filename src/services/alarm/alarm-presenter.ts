@@ -1,3 +1,5 @@
+import type { SosEvent } from '@/api/types';
+import { findResponder } from '@/lib/sos-rules';
 import { pruneAlarmHistory } from '@/stores/alarm/history-store';
 import { getAlarmQueue } from '@/stores/alarm/queue';
 import type { CurrentAlarm, SosAlarm } from '@/stores/alarm/store';
@@ -6,6 +8,7 @@ import { onFieldChange } from '@/stores/on-field-change';
 import type { ServiceContext } from '../context';
 import { requestScreen } from '../navigation';
 import { showClosureNotice } from '../notices';
+import type { DisplayedEvents } from '../sos/displayed-events';
 import { createTimer } from '../tasks/timer';
 
 const INPUT_BLOCK_DURATION_MS = 700;
@@ -16,7 +19,10 @@ interface AlarmPresenter {
 }
 
 /** Chooses the current alarm. A sounding SOS is never replaced, not even by an older one. */
-export const startAlarmPresenter = (context: ServiceContext): AlarmPresenter => {
+export const startAlarmPresenter = (
+  context: ServiceContext,
+  displayedEvents: DisplayedEvents
+): AlarmPresenter => {
   const { platform, stores } = context;
   const inputBlockTimer = createTimer(platform.scheduler);
 
@@ -41,6 +47,22 @@ export const startAlarmPresenter = (context: ServiceContext): AlarmPresenter => 
     inputBlockTimer.schedule(unblockInput, INPUT_BLOCK_DURATION_MS);
   };
 
+  const hasActiveResponse = (): boolean => {
+    const { sessionId } = stores.session.getState();
+    return displayedEvents
+      .getEvents()
+      .some((event) => event.status === 'active' && findResponder(event, sessionId));
+  };
+
+  /** Shows why the alarm of `event` ended, without replacing the detail of an active response. */
+  const reportClosure = (event: SosEvent): void => {
+    const isResponding = hasActiveResponse();
+    if (!isResponding) requestScreen(stores, { screen: 'sos', sosId: event.id });
+    if (isResponding || !stores.device.getState().isForeground) {
+      showClosureNotice(context, event, { isAudible: false });
+    }
+  };
+
   const updateCurrentAlarm = (): void => {
     if (!stores.session.getState().isSignedIn) return;
     const { currentAlarm } = stores.alarm.getState();
@@ -58,13 +80,7 @@ export const startAlarmPresenter = (context: ServiceContext): AlarmPresenter => 
     const event = stores.sos.getState().eventsById.get(currentAlarm.id);
     const isClosed = event !== undefined && event.status !== 'active';
     showNextAlarm(isClosed || currentAlarm.status === 'sounding' ? null : currentAlarm);
-    if (!isClosed) return;
-
-    // A guard woken by a siren that stopped by itself needs to see why.
-    requestScreen(stores, { screen: 'sos', sosId: event.id });
-    if (!stores.device.getState().isForeground) {
-      showClosureNotice(context, event, { isAudible: false });
-    }
+    if (isClosed) reportClosure(event);
   };
 
   stores.sos.subscribe(({ eventsById }) => {

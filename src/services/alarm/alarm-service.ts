@@ -5,6 +5,7 @@ import type { Alarm, CurrentAlarm } from '@/stores/alarm/store';
 import type { ServiceContext } from '../context';
 import { requestScreen } from '../navigation';
 import { cancelNotice, showNotice } from '../notices';
+import type { DisplayedEvents } from '../sos/displayed-events';
 import { runDetached } from '../tasks/detached-task';
 import { startAlarmPresenter } from './alarm-presenter';
 import { type SirenController, startSirenController } from './siren-controller';
@@ -27,6 +28,7 @@ const getTimeoutNoticeId = (sosId: string): string => `timeout-${sosId}`;
 
 export const startAlarmService = (
   context: ServiceContext,
+  displayedEvents: DisplayedEvents,
   startResponding: (sosId: string) => void
 ): AlarmService => {
   const { platform, stores, t } = context;
@@ -50,7 +52,7 @@ export const startAlarmService = (
   const previousAlarmId = stores.alarmHistory.getState().sirenProgress?.alarmId;
   // The controller subscribes first, since the presenter sounds a stored alarm as it starts.
   const { playTest } = startSirenController(context, handleTimeout);
-  const presenter = startAlarmPresenter(context);
+  const presenter = startAlarmPresenter(context, displayedEvents);
   // A notification keeps sounding after the process that posted it has ended.
   if (previousAlarmId && previousAlarmId !== stores.alarm.getState().currentAlarm?.id) {
     runDetached(platform, 'cancelPreviousAlarm', () =>

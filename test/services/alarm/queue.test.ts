@@ -2,7 +2,12 @@ import { PERSON_NAME } from '../../harness/community';
 import type { TestPhone } from '../../harness/phone';
 import { community } from '../../setup/community';
 import { MINUTE_MS } from '../support/durations';
-import { getAlarmedIds, getCurrentAlarm } from '../support/phone-state';
+import {
+  getAlarmedIds,
+  getCurrentAlarm,
+  getDisplayedNotices,
+  getRequestedScreens,
+} from '../support/phone-state';
 import { setUpAlarm } from '../support/scenarios';
 
 const triggerTwoEvents = async () => {
@@ -89,6 +94,29 @@ describe('several SOS events', () => {
     phone.platform.notifier.emitEvent({ type: 'openSos', sosId: olderId });
 
     expect(getCurrentAlarm(phone)).toMatchObject({ id: newerId, status: 'sounding' });
+  });
+});
+
+describe('the closure of the current alarm while the guard responds to another SOS', () => {
+  const setUpClosure = async () => {
+    const { phone, olderId, newerId } = await setUpTwoAlarms();
+    phone.services.alarm.respondToAlarm(olderId);
+    await community.cancelSos(newerId);
+    return { phone, olderId, newerId };
+  };
+
+  it('keeps the detail of the active SOS', async () => {
+    const { phone, olderId } = await setUpClosure();
+
+    expect(getRequestedScreens(phone)).toEqual([{ screen: 'sos', sosId: olderId }]);
+  });
+
+  it('posts a silent notice in the foreground', async () => {
+    const { phone, newerId } = await setUpClosure();
+
+    expect(getDisplayedNotices(phone)).toMatchObject([
+      { body: 'Cancelled by sender', isAudible: false, sosId: newerId },
+    ]);
   });
 });
 
