@@ -42,6 +42,12 @@ export const createGuardActions = (
     stores.actionQueue.setState((state) => appendAction(state, action));
   };
 
+  /** Stops the movement warning for `sosId`, which applies only while the guard navigates. */
+  const clearDirectionsTarget = (sosId: string): void => {
+    if (stores.warnings.getState().directionsTarget?.sosId !== sosId) return;
+    stores.warnings.setState({ directionsTarget: null });
+  };
+
   return {
     startResponding: (sosId) => {
       const isLocationDenied =
@@ -49,8 +55,14 @@ export const createGuardActions = (
       if (isLocationDenied) requestScreen(stores, { screen: 'permissions' });
       else enqueueAction(sosId, { type: 'respond' });
     },
-    markArrived: (sosId) => enqueueAction(sosId, { type: 'arrive' }),
-    withdrawResponse: (sosId) => enqueueAction(sosId, { type: 'withdraw' }),
+    markArrived: (sosId) => {
+      clearDirectionsTarget(sosId);
+      enqueueAction(sosId, { type: 'arrive' });
+    },
+    withdrawResponse: (sosId) => {
+      clearDirectionsTarget(sosId);
+      enqueueAction(sosId, { type: 'withdraw' });
+    },
     setFlag: (sosId, flag, value) => enqueueAction(sosId, { type: 'setFlag', flag, value }),
     resolveEvent: (sosId, note) =>
       enqueueAction(sosId, { type: 'resolve', note: normalizeText(note) }),

@@ -111,6 +111,35 @@ describe('a responder in the navigation app', () => {
   });
 });
 
+describe('movement of the person', () => {
+  it.each(['markArrived', 'withdrawResponse'] as const)(
+    'is not reported after %s',
+    async (action) => {
+      const { notices, phone, sosId } = await setUpNavigatingResponder();
+      await phone.setForeground(true);
+      phone.services.actions[action](sosId);
+      await phone.setForeground(false);
+
+      await community.movePerson(sosId, getPositionNorthOfPerson(150));
+
+      expect(notices).toEqual([]);
+    }
+  );
+
+  it('is reported after a withdrawal from another SOS', async () => {
+    const { phone, sosId } = await setUpResponder();
+    const otherId = await community.triggerSos();
+    phone.services.alarm.respondToAlarm(otherId);
+    await phone.services.openDirections(sosId);
+    phone.services.actions.withdrawResponse(otherId);
+    await phone.setForeground(false);
+
+    await community.movePerson(sosId, getPositionNorthOfPerson(150));
+
+    expect(getDisplayedNotices(phone)).toMatchObject([{ title: `${PERSON_NAME} has moved` }]);
+  });
+});
+
 describe('a cancellation', () => {
   it("is reported to a guard who opened Directions without I'm responding", async () => {
     const { phone, sosId } = await setUpViewer();
