@@ -16,6 +16,8 @@ const warningsSchema = z.object({
       isMovementReported: z.boolean(),
     })
     .nullable(),
+  /** Persisted, because Android ends the process when a runtime permission is revoked. */
+  grantedPermissionIds: z.array(z.string()),
 });
 
 export type WarningsState = z.infer<typeof warningsSchema>;
@@ -24,5 +26,5 @@ export const createWarningsStore = (platform: PersistencePlatform): StoreApi<War
   createPersistedStore(platform, {
     key: 'warnings',
     schema: warningsSchema,
-    initialState: { reminderCounts: [], directionsTarget: null },
+    initialState: { reminderCounts: [], directionsTarget: null, grantedPermissionIds: [] },
   });

@@ -28,6 +28,27 @@ describe('the permission warning', () => {
     ]);
   });
 
+  it('sounds at a restart for a permission that was lost while no process ran', async () => {
+    const phone = await community.addGuard();
+
+    await phone.restart(({ appLifecycle, permissions }) => {
+      appLifecycle.setForeground(false);
+      permissions.setStatus({ id: 'notifications', state: 'denied' });
+    });
+
+    expect(phone.platform.siren.warningCount).toBe(1);
+  });
+
+  it('does not sound at sign-in for a permission that was lost off duty', async () => {
+    const phone = await community.addGuard();
+    phone.services.session.signOut();
+    await changePermissionInBackground(phone, ALARMS_BLOCKED);
+
+    await phone.signIn(community.pin);
+
+    expect(phone.platform.siren.warningCount).toBe(0);
+  });
+
   it('sounds once', async () => {
     const phone = await community.addGuard();
     await changePermissionInBackground(phone, ALARMS_BLOCKED);
