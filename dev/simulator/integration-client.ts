@@ -29,13 +29,13 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 export const createIntegrationClient = (url: string, apiKey: string): IntegrationClient => {
   const http = createAxios({
-    baseURL: new URL('/integration', url).href,
+    baseURL: url,
     headers: { Authorization: `Bearer ${apiKey}` },
     timeout: REQUEST_TIMEOUT_MS,
   });
 
   const sendRequest = async <T>(method: Method, segments: string[], body?: object): Promise<T> => {
-    const path = segments.map(encodeURIComponent).join('/');
+    const path = ['integration', ...segments].map(encodeURIComponent).join('/');
     return (await http.request<T>({ method, url: path, data: body })).data;
   };
 
