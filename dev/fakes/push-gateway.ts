@@ -3,6 +3,7 @@ import type { PushGateway, PushMessage } from '@/platform/push-gateway';
 import type { Scheduler } from '@/platform/scheduler';
 
 export interface FakePushGateway extends PushGateway {
+  isRegistered: boolean;
   emitMessage: (message: PushMessage) => void;
   /** Emits each message `delayMs` after this call. */
   playScript: (script: { delayMs: number; message: PushMessage }[]) => void;
@@ -13,8 +14,15 @@ export const createFakePushGateway = (
   deviceId: string | null
 ): FakePushGateway => {
   const messages = createEmitter<PushMessage>();
-  return {
-    register: async () => deviceId,
+  const gateway: FakePushGateway = {
+    isRegistered: false,
+    register: async () => {
+      gateway.isRegistered = true;
+      return deviceId;
+    },
+    unregister: async () => {
+      gateway.isRegistered = false;
+    },
     onMessage: messages.subscribe,
     emitMessage: messages.emit,
     playScript: (script) => {
@@ -23,4 +31,5 @@ export const createFakePushGateway = (
       }
     },
   };
+  return gateway;
 };

@@ -21,6 +21,7 @@ import { startLocationTracking } from './location/location-tracking';
 import { startPositionSharing } from './location/position-sharing';
 import { startCredentialSync } from './session/credential-sync';
 import { startProfileSync } from './session/profile-sync';
+import { startPushRegistration } from './session/push-registration';
 import { applySession, endSession } from './session/session-lifecycle';
 import { type SessionService, startSessionService } from './session/session-service';
 import { createDisplayedEvents, type DisplayedEvents } from './sos/displayed-events';
@@ -126,6 +127,7 @@ export const createAppServices = (platform: Platform, config: AppConfig): AppSer
 
   const session = startSessionService(context, permissions);
   startProfileSync(context);
+  startPushRegistration(context);
   // Loading the token starts the connection and every server task.
   startCredentialSync(context);
 

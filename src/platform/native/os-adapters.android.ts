@@ -24,7 +24,11 @@ export const createOsAdapters = (context: AdapterContext, buildConfig: BuildConf
     notifier: createNotifier(context),
     permissions: createPermissions(context),
     // Android uses no push service: the duty service keeps the socket open.
-    pushGateway: { register: async () => null, onMessage: () => () => undefined },
+    pushGateway: {
+      register: async () => null,
+      unregister: async () => undefined,
+      onMessage: () => () => undefined,
+    },
     scheduler: createScheduler(),
     siren: {
       start: (durationMs) => GuardAlarm.startSiren(durationMs),

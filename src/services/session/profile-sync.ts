@@ -3,15 +3,12 @@ import { getPermissionState } from '@/stores/device';
 import { onFieldChange } from '@/stores/on-field-change';
 
 import type { ServiceContext } from '../context';
-import { createRetryingTask } from '../tasks/retrying-task';
 import { createServerTask } from '../tasks/server-task';
 import { applySession } from './session-lifecycle';
 
-const MAX_REGISTRATION_RETRY_DELAY_MS = 60_000;
-
 /** Keeps the session's label, push device id and critical-alert setting current on the server. */
 export const startProfileSync = (context: ServiceContext): void => {
-  const { platform, stores } = context;
+  const { stores } = context;
 
   // The task also runs on every reconnect, which must not cost the server a write.
   let revision = 0;
@@ -40,14 +37,4 @@ export const startProfileSync = (context: ServiceContext): void => {
   onFieldChange(stores.preferences, 'deviceLabel', requestUpdate);
   onFieldChange(stores.device, 'pushDeviceId', requestUpdate);
   onFieldChange(stores.device, 'permissions', requestUpdate);
-
-  const registerForPush = async (): Promise<void> => {
-    stores.device.setState({ pushDeviceId: await platform.pushGateway.register() });
-  };
-  createRetryingTask(
-    platform,
-    'registerForPush',
-    registerForPush,
-    MAX_REGISTRATION_RETRY_DELAY_MS
-  ).run();
 };

@@ -26,6 +26,12 @@ it('registers with the APNs device token', async () => {
   expect(await pushGateway.register()).toBe('a1b2');
 });
 
+it('unregisters from APNs', async () => {
+  await pushGateway.unregister();
+
+  expect(notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
+
 it.each([SOS_MESSAGE, { drillId: 'drill-1' }])('reports the received message %j', (message) => {
   pushGateway.onMessage(handler);
 

@@ -27,6 +27,7 @@ export const dismissPushNotifications = async (alarmId: string): Promise<void> =
 /** No notification handler is set, so in the foreground a push is reported and not displayed. */
 export const pushGateway: PushGateway = {
   register: async () => z.string().parse((await Notifications.getDevicePushTokenAsync()).data),
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
   onMessage: (handler) => {
     const handleNotification = (notification: Notifications.Notification): void => {
       const message = parseMessage(notification);
