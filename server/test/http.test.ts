@@ -27,7 +27,7 @@ test.for(['{"pin":', '[]', 'null', '"123456"'])('the body %s is 400', async (bod
 });
 
 test.for<Record<string, string>>([
-  { 'Content-Type': 'application/json; charset=latin1' },
+  { 'Content-Type': 'application/json; charset=unknown' },
   { 'Content-Encoding': 'gzip' },
   { 'Content-Encoding': 'unknown' },
 ])('a body that cannot be decoded with %j is 400', async (headers, { server }) => {
@@ -48,8 +48,34 @@ test('a body is JSON whatever its Content-Type', async ({ server, community }) =
   expect(response.status).toBe(201);
 });
 
-test('a body above 16 KiB is 413', async ({ guard }) => {
+test.for([
+  ['application/json; charset=utf8', 'utf8'],
+  ['text/plain; charset=ISO-8859-1', 'latin1'],
+] as const)('a body of type %s is decoded', async ([contentType, encoding], { server, guard }) => {
+  const response = await sendRequest(server.url, 'PATCH', '/sessions/me', {
+    token: guard.token,
+    body: new Blob([Buffer.from('{"deviceLabel":"Zoë"}', encoding)]),
+    headers: { 'Content-Type': contentType },
+  });
+
+  expect(response).toMatchObject({ status: 200, body: { deviceLabel: 'Zoë' } });
+});
+
+test.for(['', 'null'])('the body "%s" counts as absent', async (body, { server, community }) => {
+  expect((await server.integration.issuePin(community.id, body)).status).toBe(201);
+});
+
+test('an operation without a request body ignores one', async ({ server, sos }) => {
+  const path = `/integration/sos/${sos.id}/cancel`;
+
+  expect((await server.integration.sendRequest('POST', path, '""')).status).toBe(200);
+});
+
+test('a body of 16 KiB is accepted', async ({ guard }) => {
   expect((await guard.updateSession('{}'.padEnd(16_384))).status).toBe(200);
+});
+
+test('a body above 16 KiB is 413', async ({ guard }) => {
   expect(await guard.updateSession('{}'.padEnd(16_385))).toMatchObject({
     status: 413,
     body: { code: 'payload_too_large' },

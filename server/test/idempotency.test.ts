@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
 
+import { waitUntil } from './support/async.js';
 import { test } from './support/fixtures.js';
+import { sendRequest } from './support/http-client.js';
 
 test('a late withdrawal does not undo a later response', async ({ guard, sos }) => {
   const action = guard.useIdempotencyKey('withdraw');
@@ -46,6 +48,38 @@ test('the key of a refused request can be used again', async ({ guard, sos }) =>
     { state: 'arrived' },
   ]);
 });
+
+test.for([
+  ['PATCH', 'flags', { medicalNeeded: true }, { medicalNeeded: true }],
+  ['POST', 'resolve', { note: 'All safe' }, { resolveNote: 'All safe' }],
+] as const)(
+  '%s %s applies its body when the client disconnects during authentication',
+  async ([method, resource, body, expectedFields], { database, startInstance, guard, sos }) => {
+    const instance = await startInstance();
+    const abortController = new AbortController();
+
+    await database.holdLocks('LOCK guard_sessions', [], async () => {
+      const request = sendRequest(instance.url, method, `/sos/${sos.id}/${resource}`, {
+        token: guard.token,
+        body,
+        headers: { 'Idempotency-Key': 'interrupted' },
+        signal: abortController.signal,
+      });
+      await database.waitUntilBlocked('token_hash');
+      abortController.abort();
+      await Promise.allSettled([request]);
+      await waitUntil(() => instance.logLines.some((line) => line.includes('request aborted')));
+    });
+    await waitUntil(async () => {
+      const rows = await database.queryRows('SELECT FROM applied_actions WHERE sos_id = $1', [
+        sos.id,
+      ]);
+      return rows.length === 1;
+    });
+
+    expect((await guard.getSos(sos.id)).body).toMatchObject(expectedFields);
+  }
+);
 
 test.for(['', 'x'.repeat(65)])('the key "%s" is refused', async (key, { guard, sos }) => {
   expect(await guard.useIdempotencyKey(key).setState(sos.id, 'responding')).toMatchObject({

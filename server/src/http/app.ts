@@ -11,10 +11,11 @@ import { addSessionRoutes } from '../sessions/routes.js';
 import { addSignInRoutes } from '../sign-in/routes.js';
 import { addGuardSosRoutes } from '../sos/guard-routes.js';
 import { addIntegrationSosRoutes } from '../sos/integration-routes.js';
+import { createAdmissionQueue } from './admission-queue.js';
 import { requireIntegrationApiKey, requireSession } from './authentication.js';
 import { sendProblem } from './error-handler.js';
 import { createRequestLogger } from './request-logger.js';
-import { parseJsonBody } from './validation.js';
+import { readBodyText } from './validation.js';
 
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
@@ -36,8 +37,11 @@ export function createApp(
 
   app.use(createRequestLogger(context.logger), helmet(), disableCaching, ...middleware);
   app.use(['/integration', '/metrics'], requireIntegrationApiKey(context));
-  app.use(['/sessions/me', '/sos'], requireSession(context));
-  app.use(parseJsonBody);
+  // Must precede every asynchronous middleware. Express skips the body of a client that has
+  // disconnected, and the request would then be applied as if it had none.
+  app.use(readBodyText);
+  app.use(['/sessions/me', '/sos'], createAdmissionQueue(), requireSession(context));
+  app.post('/sessions', createAdmissionQueue());
 
   addIntegrationSosRoutes(app, context);
   addGuardSosRoutes(app, context);

@@ -11,13 +11,16 @@ function convertToApiError(error: unknown): ApiError {
   if (error instanceof URIError) {
     return new ApiError('not_found', 'The path contains invalid percent-encoding.');
   }
-  // The body parser's errors have a 4xx `status`. Their messages quote the body.
+  // The errors of `readBodyText` have a 4xx `status`.
   const status = error instanceof Error && 'status' in error ? error.status : undefined;
   if (status === 413) {
     return new ApiError('payload_too_large', `body: must be at most ${MAX_BODY_BYTES} bytes`);
   }
   if (status === 400 || status === 415) {
-    return new ApiError('validation_failed', 'body: must be a JSON object in UTF-8');
+    return new ApiError(
+      'validation_failed',
+      'body: cannot be decoded with its Content-Encoding and charset'
+    );
   }
   return new ApiError('internal_error', 'An unexpected error occurred.', { cause: error });
 }

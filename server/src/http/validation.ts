@@ -1,12 +1,18 @@
 import express, { type Request } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { ApiError, type ErrorCode } from '../errors.js';
+import { parseJson } from '../lib/json.js';
 
 export const MAX_BODY_BYTES = 16 * 1024;
 
-// Every body is JSON. With a Content-Type check, a missing header would silently drop the body.
-export const parseJsonBody = express.json({ limit: MAX_BODY_BYTES, type: () => true });
+const anyJsonSchema = z.unknown();
+
+/**
+ * Reads a body of any Content-Type, for `parseBody`. `express.json` refuses `charset=utf8`, and
+ * the ISO-8859-1 that some HTTP clients use by default.
+ */
+export const readBodyText = express.text({ limit: MAX_BODY_BYTES, type: () => true });
 
 function parseInput<Output>(schema: z.ZodType<Output>, input: unknown, code: ErrorCode): Output {
   const result = schema.safeParse(input);
@@ -19,9 +25,14 @@ function parseInput<Output>(schema: z.ZodType<Output>, input: unknown, code: Err
   return result.data;
 }
 
-/** A request without a body counts as `{}`. */
+/** An absent, empty or `null` body counts as `{}`. */
 export function parseBody<Output>(schema: z.ZodType<Output>, request: Request): Output {
-  return parseInput(schema, request.body ?? {}, 'validation_failed');
+  const text = request.body as string | undefined;
+  const body = text ? parseJson(anyJsonSchema, text) : null;
+  if (body === undefined) {
+    throw new ApiError('validation_failed', 'body: must be valid JSON');
+  }
+  return parseInput(schema, body ?? {}, 'validation_failed');
 }
 
 export function parseQuery<Output>(schema: z.ZodType<Output>, request: Request): Output {

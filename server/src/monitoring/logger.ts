@@ -1,8 +1,8 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
 
 /**
- * Keeps an allowlist of properties. Errors from pg and the JSON parser have others that contain
- * row values, request bodies or connection passwords.
+ * Keeps an allowlist of properties. Errors from pg have others that contain row values or
+ * connection passwords.
  */
 export function serializeError(error: unknown): object {
   if (!(error instanceof Error)) {

@@ -10,9 +10,10 @@ export interface ApiResponse<Body> {
 
 interface RequestOptions {
   token?: string;
-  /** A string is sent as it is, anything else as JSON. */
+  /** A string or Blob is sent unchanged, anything else as JSON. */
   body?: unknown;
   headers?: Record<string, string>;
+  signal?: AbortSignal;
 }
 
 /** Also checks the response against the OpenAPI contract. */
@@ -20,16 +21,17 @@ export async function sendRequest<Body = unknown>(
   baseUrl: string,
   method: string,
   path: string,
-  { token, body, headers }: RequestOptions = {}
+  { token, body, headers, signal }: RequestOptions = {}
 ): Promise<ApiResponse<Body>> {
   const response = await fetch(baseUrl + path, {
     method,
+    signal,
     headers: {
       'Content-Type': 'application/json',
       ...(token && { Authorization: `Bearer ${token}` }),
       ...headers,
     },
-    body: typeof body === 'string' ? body : JSON.stringify(body),
+    body: typeof body === 'string' || body instanceof Blob ? body : JSON.stringify(body),
   });
   const text = await response.text();
   const isJson = response.headers.get('Content-Type')?.includes('json');
