@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type RequestListener } from 'node:http';
+import { createServer, type IncomingMessage, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 
@@ -19,13 +19,38 @@ interface HttpServer {
   stop: () => Promise<void>;
 }
 
+/**
+ * Node emits `upgrade` instead of `request` for every protocol, including the h2c that Java's
+ * HttpClient offers by default. This returns the connection to `server` without the Upgrade header.
+ */
+function declineUpgrade(
+  server: Server,
+  request: IncomingMessage,
+  stream: Duplex,
+  head: Buffer
+): void {
+  const { method = '', url = '', httpVersion, headersDistinct } = request;
+  const headerLines = Object.entries(headersDistinct)
+    .filter(([name]) => name !== 'upgrade')
+    .flatMap(([name, values = []]) => values.map((value) => `${name}: ${value}\r\n`));
+  const headerSection = `${method} ${url} HTTP/${httpVersion}\r\n${headerLines.join('')}\r\n`;
+  stream.unshift(Buffer.concat([Buffer.from(headerSection, 'latin1'), head]));
+  server.emit('connection', stream);
+}
+
 export async function startHttpServer(
   { config, timings }: ServerContext,
   handleRequest: RequestListener,
-  handleUpgrade: UpgradeHandler
+  handleWebSocketUpgrade: UpgradeHandler
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handleRequest);
-  server.on('upgrade', handleUpgrade);
+  server.on('upgrade', (request, stream, head) => {
+    if (request.headers.upgrade?.toLowerCase() === 'websocket') {
+      handleWebSocketUpgrade(request, stream, head);
+    } else {
+      declineUpgrade(server, request, stream, head);
+    }
+  });
   server.listen({ host: config.host, port: config.port, backlog: LISTEN_BACKLOG });
   await once(server, 'listening').catch((error: unknown) => {
     throw new ConfigError(`Cannot listen (${String(error)}): free the port, or set PORT or HOST.`);
