@@ -1,14 +1,23 @@
 -- Up Migration
 
+-- char_length counts bytes in a SQL_ASCII database, which is the default under the C locale.
+CREATE FUNCTION count_code_points(value text) RETURNS integer
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+BEGIN
+  RETURN length(convert_to(value, 'UTF8'), 'UTF8');
+END;
+$$;
+
 CREATE DOMAIN external_id AS text COLLATE "C"
   CONSTRAINT external_id_format CHECK (VALUE ~ '^[A-Za-z0-9_-]+$' AND char_length(VALUE) <= 64);
 
 CREATE DOMAIN guard_label AS text
-  CONSTRAINT guard_label_length CHECK (char_length(VALUE) BETWEEN 1 AND 30);
+  CONSTRAINT guard_label_length CHECK (count_code_points(VALUE) BETWEEN 1 AND 30);
 
 CREATE TABLE communities (
   id external_id PRIMARY KEY,
-  name text NOT NULL CONSTRAINT communities_name_length CHECK (char_length(name) BETWEEN 1 AND 200),
+  name text NOT NULL
+    CONSTRAINT communities_name_length CHECK (count_code_points(name) BETWEEN 1 AND 200),
   subscription_active boolean NOT NULL
 );
 
@@ -76,3 +85,4 @@ CREATE TABLE sign_in_failures (
 
 DROP TABLE sign_in_failures, push_devices, guard_sessions, guard_pins, communities;
 DROP DOMAIN guard_label, external_id;
+DROP FUNCTION count_code_points;

@@ -42,9 +42,9 @@ CREATE TABLE sos_events (
     OR num_nonnulls(lat, lng, location_updated_at, accuracy_m) = 0
   ),
   CONSTRAINT sos_events_accuracy_range CHECK (accuracy_m >= 0),
-  CONSTRAINT sos_events_person_name_length CHECK (char_length(person_name) BETWEEN 1 AND 200),
-  CONSTRAINT sos_events_description_length CHECK (char_length(location_description) <= 120),
-  CONSTRAINT sos_events_note_length CHECK (char_length(resolve_note) <= 200)
+  CONSTRAINT sos_events_person_name_length CHECK (count_code_points(person_name) BETWEEN 1 AND 200),
+  CONSTRAINT sos_events_description_length CHECK (count_code_points(location_description) <= 120),
+  CONSTRAINT sos_events_note_length CHECK (count_code_points(resolve_note) <= 200)
 );
 
 CREATE INDEX sos_events_active_by_community ON sos_events (community_id, triggered_at DESC)

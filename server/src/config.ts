@@ -39,8 +39,16 @@ function createIntegerSchema(max: number): z.ZodType<number, string> {
     .transform(Number);
 }
 
+/** pg also accepts an empty host, as in the URL of a Unix socket. */
+function isValidDatabaseUrl(url: string): boolean {
+  return /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
+
 const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: requiredStringSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: requiredStringSchema.refine(
+    isValidDatabaseUrl,
+    'must be a postgres:// URL with a percent-encoded password'
+  ),
 });
 
 const environmentSchema = databaseEnvironmentSchema

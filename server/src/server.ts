@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from './config.js';
 import type { ServerContext } from './context.js';
 import { createDatabase } from './db/database.js';
+import { assertDatabaseMigrated } from './db/migration-status.js';
 import { createApp } from './http/app.js';
 import { startHttpServer } from './http/http-server.js';
 import { startJobWorker } from './jobs/worker.js';
@@ -55,11 +56,15 @@ function createContext(dependencies: ServerDependencies): ServerContext {
   };
 }
 
-/** Starts one instance. If PostgreSQL is down, the instance answers 503 until it is back. */
+/** Starts one instance. It responds with 503 while PostgreSQL is unreachable. */
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const context = createContext(dependencies);
   const { timings, logger, databases, activityTracker } = context;
 
+  // Not awaited: an instance also starts before its database is usable.
+  assertDatabaseMigrated(databases.guard).catch((error: unknown) => {
+    logger.error({ err: error }, 'Database is not ready');
+  });
   const socketServer = await startSocketServer(context);
   const backgroundTasks = [
     startJobWorker(context),

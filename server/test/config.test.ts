@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { parseConfig } from '../src/config.js';
 
+const RELAY_URL = 'http://localhost:8088';
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/watchpost',
   PIN_PEPPER: 'p'.repeat(32),
@@ -15,11 +16,15 @@ test('by default the server uses port 3000 on all interfaces, without push', () 
 
 test.for(Object.keys(ENVIRONMENT))('%s is required', (name) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(`${name} is required`);
+});
+
+test.for(Object.keys(ENVIRONMENT))('an empty %s counts as unset', (name) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(`${name} is required`);
 });
 
 test.for([
   ['DATABASE_URL', 'mysql://localhost'],
+  ['DATABASE_URL', 'postgres://user:pass/word@localhost/watchpost'],
   ['PIN_PEPPER', 'p'.repeat(31)],
   ['INTEGRATION_API_KEY', 'k'.repeat(31)],
   ['INTEGRATION_API_KEY', `${'k'.repeat(32)} `],
@@ -34,12 +39,20 @@ test.for([
   expect(parseInvalidConfig).not.toThrow(value);
 });
 
-test('a relay needs a topic', () => {
-  const environment = { ...ENVIRONMENT, PUSH_RELAY_URL: 'http://localhost:8088' };
+test('DATABASE_URL can name a Unix socket', () => {
+  const databaseUrl = 'postgres://user@/watchpost?host=/var/run/postgresql';
+
+  expect(parseConfig({ ...ENVIRONMENT, DATABASE_URL: databaseUrl })).toMatchObject({ databaseUrl });
+});
+
+test('PUSH_RELAY_URL requires PUSH_TOPIC', () => {
+  const environment = { ...ENVIRONMENT, PUSH_RELAY_URL: RELAY_URL };
 
   expect(() => parseConfig(environment)).toThrow('PUSH_TOPIC is required');
-  expect(parseConfig({ ...environment, PUSH_TOPIC: 'topic' }).pushRelay).toEqual({
-    url: 'http://localhost:8088',
-    topic: 'topic',
-  });
+});
+
+test('PUSH_RELAY_URL and PUSH_TOPIC configure the relay', () => {
+  const environment = { ...ENVIRONMENT, PUSH_RELAY_URL: RELAY_URL, PUSH_TOPIC: 'topic' };
+
+  expect(parseConfig(environment).pushRelay).toEqual({ url: RELAY_URL, topic: 'topic' });
 });

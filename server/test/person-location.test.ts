@@ -17,6 +17,11 @@ test("the first update replaces the trigger's fix, however old it is", async ({ 
 test.for([
   ['2020-01-01T12:00:00.25+05:45', '2020-01-01T06:15:00.250Z'],
   ['2020-01-01T00:00:00-23:00', '2020-01-01T23:00:00.000Z'],
+  ['2020-01-01T12:00:00+0530', '2020-01-01T06:30:00.000Z'],
+  ['2020-01-01T12:00:00-03', '2020-01-01T15:00:00.000Z'],
+  ['2020-01-01T12:00+02:00', '2020-01-01T10:00:00.000Z'],
+  ['2020-01-01 12:00:01.001999+02:00', '2020-01-01T10:00:01.001Z'],
+  ['20200101T120000Z', '2020-01-01T12:00:00.000Z'],
 ])('recordedAt %s is stored as %s', async ([recordedAt, expected], { server, sos }) => {
   const { body } = await server.integration.updateLocation(sos.id, { ...FIX, recordedAt });
 
@@ -60,6 +65,10 @@ test.for([
   { recordedAt: 'yesterday' },
   { recordedAt: '2020-02-30T00:00:00Z' },
   { recordedAt: '2020-01-01T00:00:00' },
+  { recordedAt: '2020-01-01' },
+  { recordedAt: '2020-01-01T00:00:00+2' },
+  { recordedAt: '2020-01-01T00:00:00+24:00' },
+  { recordedAt: '2020-01-01T00:00:00+02:00Z' },
   { recordedAt: '0000-01-01T00:00:00Z' },
 ])('an update with %j is refused and changes nothing', async (fields, { server, sos }) => {
   const response = await server.integration.updateLocation(sos.id, { ...FIX, ...fields });

@@ -46,6 +46,12 @@ test('a trigger without a GPS fix has no location and no warning', async ({ comm
   expect(sos).not.toHaveProperty('warnings');
 });
 
+test('the length limits of a trigger count code points', async ({ community }) => {
+  const fields = { personName: '𠮷'.repeat(200), locationDescription: '🏠'.repeat(120) };
+
+  expect(await community.triggerSos(fields)).toMatchObject(fields);
+});
+
 test.for([
   ['a blank name', { personName: ' ' }, { personName: 'Unknown member' }, 'personName'],
   ['no name', { personName: undefined }, { personName: 'Unknown member' }, 'personName'],
@@ -53,7 +59,19 @@ test.for([
   ['NUL in the name', { personName: 'A\0B' }, { personName: 'AB' }, 'personName'],
   [
     'a long name',
+    { personName: `${'x'.repeat(199)}🆘🆘` },
     { personName: `${'x'.repeat(199)}🆘` },
+    'personName',
+  ],
+  [
+    'a combining accent across the length limit',
+    { personName: `${'x'.repeat(199)}e\u0301` },
+    { personName: 'x'.repeat(199) },
+    'personName',
+  ],
+  [
+    'a flag emoji across the length limit',
+    { personName: `${'x'.repeat(199)}🇿🇦` },
     { personName: 'x'.repeat(199) },
     'personName',
   ],

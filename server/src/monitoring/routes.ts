@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import type { ServerContext } from '../context.js';
+import { assertDatabaseMigrated } from '../db/migration-status.js';
 import { ApiError } from '../errors.js';
 import { createOpenApiDocument } from '../openapi/document.js';
 
@@ -19,11 +20,7 @@ export function addMonitoringRoutes(
     if (!isListening()) {
       throw new ApiError('unavailable', 'The PostgreSQL listener is not connected.');
     }
-    try {
-      await databases.guard.query({ text: 'SELECT FROM sos_events LIMIT 0' });
-    } catch (cause) {
-      throw new ApiError('unavailable', 'PostgreSQL is unreachable or not migrated.', { cause });
-    }
+    await assertDatabaseMigrated(databases.guard);
     response.json({ status: 'ok' });
   });
 

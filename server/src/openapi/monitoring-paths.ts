@@ -21,7 +21,10 @@ export const monitoringPaths: ZodOpenApiPathsObject = {
       operationId: 'getReadiness',
       summary: 'Check readiness',
       responses: {
-        200: describeResponse('PostgreSQL and the listener both work.', healthSchema),
+        200: describeResponse(
+          'The database is migrated and the listener is connected.',
+          healthSchema
+        ),
         ...describeProblems(),
       },
     },

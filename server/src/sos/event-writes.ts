@@ -126,8 +126,7 @@ export async function updateActiveEventLocation(
       FROM (SELECT least($5, date_trunc('milliseconds', now())) AS recorded_at) fix
       WHERE id = $1 AND closed_at IS NULL
         AND (NOT has_location_update OR location_updated_at <= fix.recorded_at)`,
-    // Parsed here, since PostgreSQL rejects offsets beyond 15 hours, which ISO 8601 allows.
-    values: [sosId, lat, lng, accuracyM, recordedAt && new Date(recordedAt)],
+    values: [sosId, lat, lng, accuracyM, recordedAt],
   });
   return rowCount === 1;
 }

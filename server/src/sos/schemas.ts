@@ -4,6 +4,7 @@ import {
   countSchema,
   createNullableTextSchema,
   externalIdSchema,
+  inputTimestampSchema,
   timestampSchema,
   uuidSchema,
 } from '../http/field-schemas.js';
@@ -29,7 +30,7 @@ const responderSchema = z
   })
   .meta({
     id: 'Responder',
-    description: '`updatedAt` moves with every state change and every accepted position.',
+    description: '`updatedAt` changes with every state change and every accepted position.',
   });
 
 export const sosEventSchema = z
@@ -64,8 +65,10 @@ export const sosListSchema = z
 
 export const integrationSosEventSchema = sosEventSchema
   .extend({
-    alertedCount: countSchema.meta({ description: 'Phones that raised the alarm.' }),
-    onDutyCount: countSchema.meta({ description: 'Phones heard from in the last 90 s.' }),
+    alertedCount: countSchema.meta({ description: 'Sessions that sent a receipt for this event.' }),
+    onDutyCount: countSchema.meta({
+      description: 'Sessions with a request or pong in the last 90 s.',
+    }),
   })
   .meta({ id: 'IntegrationSosEvent' });
 
@@ -115,7 +118,7 @@ export const triggerSosRequestSchema = z
   .object({
     communityId: z.string(),
     personName: z.string().meta({
-      description: `Cut at ${MAX_PERSON_NAME_LENGTH} characters. Blank becomes "Unknown member".`,
+      description: `Truncated to ${MAX_PERSON_NAME_LENGTH} code points. Blank becomes "Unknown member".`,
     }),
     lat: latitudeSchema.nullish(),
     lng: longitudeSchema.nullish(),
@@ -123,7 +126,7 @@ export const triggerSosRequestSchema = z
     locationDescription: z
       .string()
       .nullish()
-      .meta({ description: `Cut at ${MAX_LOCATION_DESCRIPTION_LENGTH} characters.` }),
+      .meta({ description: `Truncated to ${MAX_LOCATION_DESCRIPTION_LENGTH} code points.` }),
   })
   .meta({
     id: 'TriggerSosRequest',
@@ -133,9 +136,7 @@ export const triggerSosRequestSchema = z
 export const personLocationSchema = positionSchema
   .extend({
     accuracyM: accuracySchema,
-    recordedAt: z.iso
-      .datetime({ offset: true, abort: true, error: 'must be like 2027-01-31T22:15:00+02:00' })
-      .refine((timestamp) => Date.parse(timestamp) >= 0, 'must not be before 1970')
+    recordedAt: inputTimestampSchema
       .nullish()
       .meta({ description: 'Counts as now if absent or in the future.' }),
   })

@@ -1,4 +1,4 @@
-import { normalizeText } from '../lib/text.js';
+import { normalizeText, truncateText } from '../lib/text.js';
 import {
   MAX_LOCATION_DESCRIPTION_LENGTH,
   MAX_PERSON_NAME_LENGTH,
@@ -33,9 +33,10 @@ function correctText(
     return { value: null, warning: `${field}: must be a string; stored as null` };
   }
   const text = normalizeText(input.replaceAll('\0', ''));
-  const value = normalizeText(text.slice(0, maxLength)) || null;
-  if (text.length > maxLength) {
-    return { value, warning: `${field}: cut to ${maxLength} characters` };
+  const truncatedText = truncateText(text, maxLength);
+  const value = truncatedText.trimEnd() || null;
+  if (truncatedText !== text) {
+    return { value, warning: `${field}: truncated to at most ${maxLength} characters` };
   }
   if (input.includes('\0')) {
     return { value, warning: `${field}: NUL characters removed` };
@@ -65,7 +66,7 @@ function correctLocation({ lat, lng, accuracyM }: TriggerBody): Corrected<Locati
     const fields = isAbsent(accuracyM) ? 'lat, lng' : 'lat, lng, accuracyM';
     return {
       value: noLocation,
-      warning: `${fields}: need a lat from -90 to 90 and a lng from -180 to 180; stored as null`,
+      warning: `${fields}: lat must be -90 to 90 and lng -180 to 180; stored as null`,
     };
   }
 
