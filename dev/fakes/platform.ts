@@ -42,7 +42,7 @@ type FakePlatformOptions = { os: PhoneOs } & Partial<
   Pick<Platform, 'clock' | 'MapView' | 'scheduler' | 'secureStorage' | 'storage'>
 >;
 
-/** Creates a phone that records what the app asks of it. It imports no React Native module. */
+/** Creates a platform that records the app's calls. It imports no React Native module. */
 export const createFakePlatform = ({
   os,
   clock = systemClock,

@@ -22,7 +22,8 @@ const formatError = (error: unknown): string => {
     return error instanceof Error ? error.message : String(error);
   }
   if (error.response) return error.response.data.detail ?? error.message;
-  return `No server answers at ${program.opts().url}. Start it with \`npm run dev\`.`;
+  const failure = `Request to ${program.opts().url} failed with code=${error.code ?? 'unknown'}`;
+  return `${failure}. Start the server with \`npm run dev\`.`;
 };
 
 const program = new Command('npm run simulate --')

@@ -5,14 +5,14 @@ export class RequestError extends Error {
   override name = 'RequestError';
 }
 
-/** A request that the Watchpost server itself answered with a problem response. */
+/** A request that the Watchpost server itself rejected with a problem response. */
 export class ProblemError extends RequestError {
   override name = 'ProblemError';
   readonly problem: Problem;
   readonly retryAfterMs: number | null;
 
   constructor(problem: Problem, retryAfterMs: number | null) {
-    super(`Server answered status=${problem.status} code=${problem.code}`);
+    super(`Request failed with status=${problem.status} code=${problem.code}`);
     this.problem = problem;
     this.retryAfterMs = retryAfterMs;
   }

@@ -1,5 +1,5 @@
-// Every response is validated, because a proxy or a captive portal can answer in the server's
-// place. The annotations make `tsc` fail when a schema differs from the generated type.
+// Every response is validated, because it can come from a proxy or a captive portal instead of the
+// server. The annotations make `tsc` fail when a schema differs from the generated type.
 import { z } from 'zod/v3';
 
 import type {

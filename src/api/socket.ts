@@ -6,7 +6,7 @@ import type { Scheduler } from '@/platform/scheduler';
 import { serverMessageSchema } from './response-schemas';
 import type { ClientMessage, ServerMessage, SessionEndReason } from './types';
 
-/** The limit from the start of the connection attempt to the server's first message. */
+/** The timeout from the start of the connection attempt to the server's first message. */
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 /** The server sends a heartbeat every 10 s. React Native exposes neither ping nor pong. */
 const HEARTBEAT_TIMEOUT_MS = 15_000;
@@ -30,7 +30,7 @@ interface SocketOptions {
   token: string;
   scheduler: Scheduler;
   onMessage: (message: ServerMessage) => void;
-  /** Called once, unless the caller closed the socket. `endReason` is null for a mere failure. */
+  /** Called once, unless the caller closed the socket. `endReason` is null for a network error. */
   onClose: (endReason: SessionEndReason | null) => void;
 }
 

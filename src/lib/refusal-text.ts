@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 
 import type { QueuedAction, Refusal } from '@/stores/action-queue/store';
 
-/** Returns the name that the guard knows `action` by, such as "Police needed". */
+/** Returns the user-facing label of `action`, such as "Police needed". */
 export const getActionLabel = (t: TFunction<'notifications'>, action: QueuedAction): string =>
   action.type === 'setFlag'
     ? t(`refusal.actions.${action.flag}${action.value ? 'On' : 'Off'}`)
     : t(`refusal.actions.${action.type}`);
 
-/** Says which action was dropped and why. It repeats a typed note, which would otherwise be lost. */
+/** Returns the message for `action` and `reason`. It includes the note, which is not sent. */
 export const getRefusalText = (
   t: TFunction<'notifications'>,
   { action, reason }: Refusal

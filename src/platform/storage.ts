@@ -6,7 +6,7 @@ export interface KeyValueStorage {
   getAllKeys: () => string[];
 }
 
-/** The keychain or keystore. It can outlive a reinstall, and a read can reject temporarily. */
+/** The keychain or keystore. It can persist across a reinstall, and a read can reject. */
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;

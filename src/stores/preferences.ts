@@ -11,7 +11,7 @@ const preferencesSchema = z.object({
 
 export type PreferencesState = z.infer<typeof preferencesSchema>;
 
-/** Preferences outlive the session. */
+/** Preferences are not cleared at sign-out. */
 export const createPreferencesStore = (platform: PersistencePlatform): StoreApi<PreferencesState> =>
   createPersistedStore(platform, {
     key: 'preferences',

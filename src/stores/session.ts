@@ -27,6 +27,6 @@ export const createSessionStore = (platform: PersistencePlatform): StoreApi<Sess
       pushEnabled: false,
       endReason: null,
     },
-    // The token decides: with one, the server supplies the other fields; without, the session ends.
+    // With a stored token, the server supplies the other fields. Without one, the session ends.
     recoveryState: { isSignedIn: true },
   });

@@ -4,7 +4,6 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { SosEvent } from '@/api/types';
 import type { Coordinates } from '@/lib/geo';
 import type { Clock } from '@/platform/clock';
-import { systemClock, systemScheduler } from '@/platform/system-time';
 
 import {
   createIntegrationClient,
@@ -14,7 +13,7 @@ import {
 import { type PhoneOptions, startPhone, type TestPhone } from './phone';
 import type { FaultProxy } from './proxy/fault-proxy';
 import type { ServerInfo } from './server';
-import type { VirtualTime } from './virtual-time';
+import { createVirtualTime } from './virtual-time';
 import { waitUntil } from './wait-until';
 
 export const COMMUNITY_NAME = 'Acacia Estate';
@@ -38,7 +37,7 @@ export interface TestCommunity {
   movePerson: (sosId: string, position: Coordinates & { recordedAt?: string }) => Promise<void>;
   cancelSos: (sosId: string) => Promise<void>;
   revokePin: () => Promise<void>;
-  /** Returns the event as the person in distress sees it. */
+  /** Returns the event from the integration API. */
   getSosEvent: (sosId: string) => Promise<Schemas['IntegrationSosEvent']>;
   getActiveSessions: () => Promise<Schemas['PinList']['pins'][number]['sessions']>;
   /**
@@ -46,18 +45,16 @@ export interface TestCommunity {
    * can change anything. The methods above that write end with it.
    */
   waitUntilIdle: () => Promise<void>;
-  /** Moves virtual time. Network traffic takes none of it. */
+  /** Advances virtual time, in which network traffic has no latency. */
   advanceTime: (durationMs: number) => Promise<void>;
   /** Kills every phone. */
   close: () => Promise<void>;
 }
 
-/** With a null `virtualTime`, the phones run on the system's clock and timers. */
-export const createCommunity = async (
-  server: Pick<ServerInfo, 'url' | 'integrationApiKey'>,
-  virtualTime: VirtualTime | null
-): Promise<TestCommunity> => {
-  const { clock, scheduler } = virtualTime ?? { clock: systemClock, scheduler: systemScheduler };
+/** The community's phones share one virtual clock. */
+export const createCommunity = async (server: ServerInfo): Promise<TestCommunity> => {
+  const virtualTime = createVirtualTime();
+  const { clock, scheduler } = virtualTime;
   const integration = createIntegrationClient(server.url, server.integrationApiKey);
   const id = randomUUID();
   await integration.upsertCommunity(id, { name: COMMUNITY_NAME, subscriptionActive: true });
@@ -72,9 +69,7 @@ export const createCommunity = async (
 
   const getSosEvent: TestCommunity['getSosEvent'] = async (sosId) => {
     const json = JSON.stringify(await integration.getSosEvent(sosId));
-    const event = JSON.parse(
-      virtualTime?.mapTimestamps(json) ?? json
-    ) as Schemas['IntegrationSosEvent'];
+    const event = JSON.parse(virtualTime.mapTimestamps(json)) as Schemas['IntegrationSosEvent'];
     serverEvents.set(sosId, event);
     return event;
   };
@@ -158,10 +153,7 @@ export const createCommunity = async (
       return (await integration.listPins(id)).pins.flatMap(({ sessions }) => sessions);
     },
     waitUntilIdle,
-    advanceTime: async (durationMs) => {
-      if (!virtualTime) throw new Error('advanceTime requires virtualTime, which is null');
-      await virtualTime.advance(durationMs, waitUntilIdle);
-    },
+    advanceTime: (durationMs) => virtualTime.advance(durationMs, waitUntilIdle),
     close: async () => {
       await Promise.all(phones.map((phone) => phone.kill()));
     },

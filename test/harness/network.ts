@@ -10,9 +10,9 @@ export interface HttpResponse {
 export type Fault =
   /** Resets the connection. The server does not see the request. */
   | { type: 'refuse' }
-  /** Accepts the connection and never answers. The server does not see the request. */
+  /** Accepts the connection and never responds. The server does not see the request. */
   | { type: 'stall' }
-  /** Answers in the server's place. */
+  /** Sends this response. The server does not see the request. */
   | ({ type: 'respond' } & HttpResponse)
   /** The server handles the request, then the connection is reset. */
   | { type: 'loseResponse' }
@@ -34,11 +34,11 @@ export interface RecordedRequest {
   body: unknown;
   /** The monotonic time of the community's clock. */
   time: number;
-  /** Set once the server has answered, even if the phone never learns it. Not for `delayRequest`. */
+  /** Set once the server has responded, even if the response is lost. Not for `delayRequest`. */
   serverStatus?: number;
 }
 
-/** The faults between one phone and the server, and its traffic. It outlives the app's process. */
+/** The faults between one phone and the server, and its traffic. It persists across restarts. */
 export interface Network {
   /** Of the faults that match a request, the oldest applies. */
   addFault: (fault: Fault, scope?: FaultScope) => void;

@@ -62,7 +62,7 @@ export const startPhone = async (
   let isRunning = true;
   let systemNotifications: Partial<FakeNotifier> = {};
 
-  const kill = async (): Promise<void> => {
+  const killProcess = async (): Promise<void> => {
     if (!isRunning) return;
     isRunning = false;
     const { displayedAlarms, displayedNotices, scheduledNotices } = app.platform.notifier;
@@ -114,9 +114,9 @@ export const startPhone = async (
       app.platform.networkMonitor.emitChange();
       await waitUntilIdle();
     },
-    kill,
+    kill: killProcess,
     restart: async (configureNextPlatform) => {
-      await kill();
+      await killProcess();
       app = await startAppProcess(device, context, (platform) => {
         Object.assign(platform.notifier, systemNotifications);
         configurePlatform?.(platform);

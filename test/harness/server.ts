@@ -10,7 +10,6 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const serverInfoSchema = z.object({
   url: z.string(),
   integrationApiKey: z.string(),
-  databaseUrl: z.string(),
 });
 
 export type ServerInfo = z.infer<typeof serverInfoSchema>;

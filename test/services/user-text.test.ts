@@ -63,10 +63,11 @@ describe.each<[string, (maxLength: number) => string]>([
   });
 });
 
-describe('an SOS id that the main app chooses', () => {
-  it.each(['constructor', '__proto__', 'toString', 'session', 'null', '0', 'x'.repeat(64)])(
-    'alarms once and takes a response when it is %s',
-    async (id) => {
+describe.each(['constructor', '__proto__', 'toString', 'session', 'null', '0', 'x'.repeat(64)])(
+  'the SOS id %s',
+  (id) => {
+    // One test, since an id is unique on the shared server.
+    it('is preserved in the alarm, the stored state and the response', async () => {
       const phone = await community.addGuard();
       await community.triggerSos({ id });
       expect(getAlarmedIds(phone)).toEqual([id]);
@@ -79,6 +80,6 @@ describe('an SOS id that the main app chooses', () => {
 
       expect(getAlarmedIds(phone)).toEqual([]);
       expect((await community.getSosEvent(id)).responders).toHaveLength(1);
-    }
-  );
-});
+    });
+  }
+);

@@ -12,7 +12,7 @@ describe('getBackoffDelayMs', () => {
     expect(getDelaysMs(1, [0, 1, 2, 3, 4, 5])).toEqual([500, 1000, 2000, 4000, 5000, 5000]);
   });
 
-  it('takes off at most half as jitter', () => {
+  it('subtracts at most half as jitter', () => {
     expect(getDelaysMs(0, [0, 4])).toEqual([250, 2500]);
   });
 

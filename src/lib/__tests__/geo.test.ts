@@ -26,15 +26,15 @@ describe('getCompassDirection', () => {
     [-1, -1, 'SW'],
     [0, -1, 'W'],
     [1, -1, 'NW'],
-  ])('gives lat=%d lng=%d as %s of the origin', (lat, lng, expectedDirection) => {
+  ])('from the origin to lat=%d lng=%d is %s', (lat, lng, expectedDirection) => {
     expect(getCompassDirection(ORIGIN, { lat, lng })).toBe(expectedDirection);
   });
 
-  it('takes the short way across the antimeridian', () => {
+  it('uses the shorter arc across the antimeridian', () => {
     expect(getCompassDirection({ lat: 0, lng: 179.9 }, { lat: 0, lng: -179.9 })).toBe('E');
   });
 
-  it('allows for the shorter degrees of longitude at a high latitude', () => {
+  it('accounts for the shorter degrees of longitude at a high latitude', () => {
     expect(getCompassDirection({ lat: 70, lng: 0 }, { lat: 70.01, lng: 0.01 })).toBe('N');
   });
 });

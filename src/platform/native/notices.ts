@@ -17,7 +17,7 @@ type NoticeMethods = Pick<Notifier, 'showNotice' | 'scheduleNotice' | 'cancelNot
 
 /** The calls are serialized, so that a cancellation runs after the call that it cancels. */
 export const createNoticeMethods = (format: NoticeFormat): NoticeMethods => {
-  const enqueue = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
 
   const buildNotification = (notice: Notice, settings: NotificationSettings): Notification => ({
     id: notice.id,
@@ -27,12 +27,12 @@ export const createNoticeMethods = (format: NoticeFormat): NoticeMethods => {
 
   return {
     showNotice: (notice) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const settings = await notifee.getNotificationSettings();
         await notifee.displayNotification(buildNotification(notice, settings));
       }),
     scheduleNotice: (notice, delayMs) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const settings = await notifee.getNotificationSettings();
         // This replaces the previous trigger. Cancelling it first would be a race: on Android,
         // notifee deletes its stored notification asynchronously, possibly after the new insert.
@@ -43,8 +43,8 @@ export const createNoticeMethods = (format: NoticeFormat): NoticeMethods => {
         });
         await notifee.cancelDisplayedNotification(notice.id);
       }),
-    cancelNotice: (noticeId) => enqueue(() => notifee.cancelNotification(noticeId)),
+    cancelNotice: (noticeId) => enqueueOperation(() => notifee.cancelNotification(noticeId)),
     // Android exempts the notification of a running foreground service from this call.
-    cancelAll: () => enqueue(() => notifee.cancelAllNotifications()),
+    cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
   };
 };

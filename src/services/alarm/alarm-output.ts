@@ -39,15 +39,15 @@ export const createAlarmOutput = (platform: Platform): AlarmOutput => {
   let stopNotification: StopOutput | undefined;
   let stopSiren: StopOutput | undefined;
 
-  const stop = (): void => {
+  const stopOutputs = (): void => {
     const stopFunctions = [stopNotification, stopSiren];
     stopNotification = undefined;
     stopSiren = undefined;
     for (const stopOutput of stopFunctions) stopOutput?.();
   };
 
-  const start: AlarmOutput['start'] = (durationMs, notification) => {
-    stop();
+  const startOutputs: AlarmOutput['start'] = (durationMs, notification) => {
+    stopOutputs();
     const startTime = clock.getMonotonicTime();
     // Whole seconds, so that the first attempt passes `durationMs` unchanged.
     const getRemainingMs = (): number =>
@@ -62,11 +62,11 @@ export const createAlarmOutput = (platform: Platform): AlarmOutput => {
     stopSiren = startOutput(platform, 'Siren', {
       start: () => siren.start(getRemainingMs()),
       stop: async () => {
-        // There is one siren, and a later alarm may own it by now.
+        // There is one siren, and a later alarm may have started it again.
         if (!stopSiren) await siren.stop();
       },
     });
   };
 
-  return { start, stop };
+  return { start: startOutputs, stop: stopOutputs };
 };

@@ -23,7 +23,7 @@ export const createDrillService = (
   const { client, platform, stores, t } = context;
   const timer = createTimer(platform.scheduler);
 
-  /** The guard is busy with that SOS, even if its siren has ended, so the drill stays silent. */
+  /** While true, a drill makes no sound, even if the siren of that SOS has ended. */
   let hasSosAlarmedSinceRequest = false;
   onFieldChange(stores.alarm, 'currentAlarm', (alarm) => {
     if (alarm?.kind === 'sos') hasSosAlarmedSinceRequest = true;

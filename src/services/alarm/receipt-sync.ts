@@ -5,7 +5,7 @@ import { onFieldChange } from '@/stores/on-field-change';
 import type { ServiceContext } from '../context';
 import { createServerTask } from '../tasks/server-task';
 
-/** Tells the server of each SOS that has sounded on this phone. */
+/** Sends a receipt for each SOS that has sounded on this phone. */
 export const startReceiptSync = (context: ServiceContext): void => {
   const { stores } = context;
 

@@ -16,7 +16,7 @@ export interface SirenController {
 
 /**
  * Sounds the current alarm, and calls `onTimeout` after 3 minutes of sound. The remaining duration
- * is persisted instead of a deadline: time during which the process was dead does not count.
+ * is persisted instead of a deadline: time during which no process ran does not count.
  */
 export const startSirenController = (
   context: ServiceContext,

@@ -97,7 +97,7 @@ export const startConnectionService = (
   platform.networkMonitor.onChange(restartConnection);
   onFieldChange(stores.device, 'isForeground', (isForeground) => {
     if (!isForeground) return;
-    // A socket that seems synced may have died while the process was suspended.
+    // A synced socket may have become half-open while the process was suspended.
     if (isSocketSynced) runDetached(platform, 'poll', poller.pollOnce);
     else restartConnection();
   });

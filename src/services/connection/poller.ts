@@ -28,7 +28,7 @@ interface Poller {
   pollOnce: () => Promise<void>;
 }
 
-/** Polls may overlap, so that a request that hangs does not delay the next one. */
+/** Polls may overlap, so that a stalled request does not delay the next one. */
 export const createPoller = (
   { client, platform }: PollerContext,
   listeners: PollListeners

@@ -30,14 +30,14 @@ export const createSocketConnection = (
   let closeSocket: CloseSocket | undefined;
   let retryCount = 0;
 
-  const disconnect = (): void => {
+  const disconnectSocket = (): void => {
     reconnectTimer.cancel();
     closeSocket?.();
     closeSocket = undefined;
   };
 
-  const connect = (token: string): void => {
-    disconnect();
+  const connectSocket = (token: string): void => {
+    disconnectSocket();
     closeSocket = openSocket({
       apiUrl: config.apiUrl,
       token,
@@ -47,12 +47,12 @@ export const createSocketConnection = (
         listeners.onMessage(message);
       },
       onClose: (endReason) => {
-        reconnectTimer.schedule(() => connect(token), getBackoffDelayMs(retryCount));
+        reconnectTimer.schedule(() => connectSocket(token), getBackoffDelayMs(retryCount));
         retryCount += 1;
         listeners.onClose(endReason);
       },
     });
   };
 
-  return { connect, disconnect };
+  return { connect: connectSocket, disconnect: disconnectSocket };
 };

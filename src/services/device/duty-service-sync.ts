@@ -3,7 +3,7 @@ import { onFieldChange } from '@/stores/on-field-change';
 import type { ServiceContext } from '../context';
 import { createRetryingTask } from '../tasks/retrying-task';
 
-/** Runs Android's duty service while signed in. Its notification says when the phone is offline. */
+/** Runs Android's duty service while signed in. Its notification shows the connection status. */
 export const startDutyServiceSync = ({ platform, stores, t }: ServiceContext): void => {
   const { dutyService } = platform;
   if (!dutyService) return;

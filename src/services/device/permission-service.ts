@@ -12,7 +12,7 @@ const FOREGROUND_REFRESH_INTERVAL_MS = 10_000;
 const BACKGROUND_REFRESH_INTERVAL_MS = 60_000;
 
 export interface PermissionService {
-  /** Shows the system prompts. Resolves once the device store has the answers. */
+  /** Shows the system prompts. Resolves once the device store has the new statuses. */
   showPrompts: () => Promise<void>;
   /** Shows the prompt or the system settings page for `status`. */
   requestFix: (status: PermissionStatus) => Promise<void>;
@@ -35,7 +35,7 @@ export const startPermissionService = ({ platform, stores }: ServiceContext): Pe
   onFieldChange(stores.device, 'isForeground', refreshTask.run);
   refreshTask.run();
 
-  const requestAndRefresh = async (request: () => Promise<void>): Promise<void> => {
+  const runPermissionRequest = async (request: () => Promise<void>): Promise<void> => {
     try {
       await request();
     } catch (error) {
@@ -46,7 +46,7 @@ export const startPermissionService = ({ platform, stores }: ServiceContext): Pe
   };
 
   return {
-    showPrompts: () => requestAndRefresh(() => platform.permissions.showPrompts()),
-    requestFix: (status) => requestAndRefresh(() => platform.permissions.requestFix(status)),
+    showPrompts: () => runPermissionRequest(() => platform.permissions.showPrompts()),
+    requestFix: (status) => runPermissionRequest(() => platform.permissions.requestFix(status)),
   };
 };

@@ -13,7 +13,7 @@ export interface LocationTracking {
   waitForBackgroundMode: () => Promise<void>;
 }
 
-/** Runs the location provider only as far as the session, the screen and the responses need it. */
+/** Sets the location provider's modes from the session, the app state and `sharedSosIds`. */
 export const startLocationTracking = ({ platform, stores }: ServiceContext): LocationTracking => {
   const { clock, locationProvider } = platform;
   /** Null while unknown: the task of an earlier process may still be registered. */

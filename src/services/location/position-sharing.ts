@@ -16,7 +16,7 @@ import { createTimer, getDelayUntilNext } from '../tasks/timer';
 
 const UPLOAD_INTERVAL_MS = 10_000;
 const UPLOAD_DISTANCE_M = 20;
-/** A phone whose GPS has stopped must become stale to the others, not seem to stand still. */
+/** An older fix is not uploaded, so that a responder whose GPS has stopped becomes stale. */
 const MAX_FIX_AGE_MS = 2 * 60_000;
 
 /** Sends the newest position every 10 s or 20 m to each event that the guard responds to. */

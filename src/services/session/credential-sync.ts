@@ -50,7 +50,7 @@ export const startCredentialSync = (context: ServiceContext): void => {
     if (stores.session.getState().isSignedIn) {
       endSession(context, 'expired');
     } else if (stored?.token && !stores.device.getState().isForeground) {
-      // The stored session was lost on duty, and nobody sees PIN entry.
+      // The stored session was lost on duty, and PIN entry is not visible in the background.
       showOffDutyNotice(context, 'expired');
     }
   });

@@ -8,7 +8,7 @@ import { createTimer } from '../tasks/timer';
 
 const PROBE_INTERVAL_MS = 5000;
 
-/** While PIN entry is visible, asks the server itself whether it can be reached. */
+/** While PIN entry is visible, polls the health endpoint and sets `isServerReachable`. */
 export const startReachabilityProbe = (context: ServiceContext): RetryingTask => {
   const { platform, stores } = context;
   const timer = createTimer(platform.scheduler);

@@ -44,7 +44,7 @@ export const endSession = (context: ServiceContext, endReason: SessionEndReason 
   const showOffDutyWarning = (): void => {
     if (!endReason) return;
     if (stores.device.getState().isForeground) {
-      // The screen stays awake on duty, so the foreground does not mean that anyone is looking.
+      // The screen stays awake on duty, so an app in the foreground can be unattended.
       runDetached(platform, 'playWarning', () => platform.siren.playWarning());
       return;
     }

@@ -15,7 +15,7 @@ import { beginSession, endSession } from './session-lifecycle';
 export interface SessionService {
   /** Resolves with the failure, which the sign-in store also holds, or with null. */
   signIn: (pin: string, label: string) => Promise<SignInFailure | null>;
-  /** Discards unsent actions. The server is told as soon as it can be reached. */
+  /** Discards unsent actions. The request to the server is retried until it succeeds. */
   signOut: () => void;
   setDeviceLabel: (label: string) => void;
 }
@@ -49,8 +49,9 @@ export const startSessionService = (
 
   const signIn: SessionService['signIn'] = async (pin, label) => {
     const { isSubmitting, lockoutEndTime } = stores.signIn.getState();
-    if (isSubmitting || lockoutEndTime !== null || stores.session.getState().isSignedIn)
+    if (isSubmitting || lockoutEndTime !== null || stores.session.getState().isSignedIn) {
       return null;
+    }
 
     setDeviceLabel(label);
     stores.session.setState({ endReason: null });

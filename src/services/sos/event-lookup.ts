@@ -15,7 +15,7 @@ export interface EventLookup {
   fetchEvent: (sosId: string) => Promise<void>;
 }
 
-/** Fetches by id the events that a push announced, and those that left the active list. */
+/** Fetches by id the events of push messages, and those that left the active list. */
 export const startEventLookup = (context: ServiceContext): EventLookup => {
   const { stores } = context;
   let unlistedSosIds = new Set<string>();

@@ -37,17 +37,17 @@ export const createRetryingTask = (
         retryCount = 0;
       } catch (error) {
         if (!(error instanceof RequestError)) logger.warn(`Task failed, name=${name}`, error);
-        retryTimer.schedule(run, getBackoffDelayMs(retryCount, maxRetryDelayMs));
+        retryTimer.schedule(requestAttempt, getBackoffDelayMs(retryCount, maxRetryDelayMs));
         retryCount += 1;
       }
     }
     isRunning = false;
   };
 
-  const run = (): void => {
+  const requestAttempt = (): void => {
     isRequested = true;
     if (!isRunning) completion = runAttempts();
   };
 
-  return { run, waitUntilIdle: () => completion };
+  return { run: requestAttempt, waitUntilIdle: () => completion };
 };

@@ -9,7 +9,7 @@ import type { DisplayedEvents } from '../sos/displayed-events';
 
 const MOVEMENT_THRESHOLD_M = 100;
 
-/** While the app is in the background, tells a guard who is on the way what has changed. */
+/** While the app is in the background, posts a notice for each change to a tracked event. */
 export const startResponderUpdates = (
   context: ServiceContext,
   displayedEvents: DisplayedEvents
@@ -17,7 +17,7 @@ export const startResponderUpdates = (
   const { stores, t } = context;
 
   /** The event that Directions opened counts too: the guard may have skipped "I'm responding". */
-  const isFollowed = (event: SosEvent): boolean =>
+  const isEventTracked = (event: SosEvent): boolean =>
     event.status === 'active' &&
     (findResponder(event, stores.session.getState().sessionId) !== undefined ||
       stores.warnings.getState().directionsTarget?.sosId === event.id);
@@ -55,11 +55,11 @@ export const startResponderUpdates = (
   };
 
   // The guard's own actions apply in the foreground, so their confirmation is no change.
-  let followedEvents = displayedEvents.getEvents().filter(isFollowed);
+  let trackedEvents = displayedEvents.getEvents().filter(isEventTracked);
 
   const checkForChanges = (): void => {
-    const previousEvents = followedEvents;
-    followedEvents = displayedEvents.getEvents().filter(isFollowed);
+    const previousEvents = trackedEvents;
+    trackedEvents = displayedEvents.getEvents().filter(isEventTracked);
     if (!stores.device.getState().isForeground) previousEvents.forEach(reportChanges);
   };
 

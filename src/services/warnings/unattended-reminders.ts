@@ -66,20 +66,20 @@ export const startUnattendedReminders = (
     const { sessionId } = stores.session.getState();
     const history = stores.alarmHistory.getState();
     const now = serverClock.getTime();
-    const silentEvents = displayedEvents
+    const eventsWithEndedSiren = displayedEvents
       .getEvents()
       .filter(({ id, status }) => status === 'active' && hasSirenEnded(history, id))
       .map((event) => ({ event, unattendedTime: getUnattendedTime(event, sessionId) }));
 
     const obsoleteSosIds = new Set(reminderTimeouts.keys());
-    for (const { event, unattendedTime } of silentEvents) {
+    for (const { event, unattendedTime } of eventsWithEndedSiren) {
       if (unattendedTime > now) continue;
       obsoleteSosIds.delete(event.id);
       if (!reminderTimeouts.has(event.id)) scheduleReminder(event);
     }
     obsoleteSosIds.forEach(stopReminders);
 
-    const unattendedTimes = silentEvents.map(({ unattendedTime }) => unattendedTime);
+    const unattendedTimes = eventsWithEndedSiren.map(({ unattendedTime }) => unattendedTime);
     responderExpiryTimer.schedule(updateReminders, getDelayUntilNext(unattendedTimes, now));
   };
 

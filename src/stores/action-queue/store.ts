@@ -21,7 +21,7 @@ const queuedActionSchema = guardActionSchema.and(
     /** The idempotency key. It is random, since a counter would repeat after a lost write. */
     id: z.number(),
     sosId: z.string(),
-    /** Kept for the refusal message, since the event may be gone by then. */
+    /** Kept for the refusal message, since the event may have left the store. */
     personName: z.string(),
     /** On the server's clock. */
     createdAt: z.string().datetime(),
@@ -43,7 +43,7 @@ const refusalSchema = z.object({
 const actionQueueSchema = z.object({
   /** Unconfirmed actions, oldest first. */
   actions: z.array(queuedActionSchema),
-  /** When the guard tapped Arrived for each event. The server records only when it was told. */
+  /** When the guard tapped Arrived for each event. The server records only the request's time. */
   arrivals: z.array(z.object({ sosId: z.string(), time: z.number() })),
   /** Dropped actions, kept until the guard dismisses them. */
   refusals: z.array(refusalSchema),

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface SosAlarm {
   kind: 'sos';
-  /** The SOS id. The SOS store lacks the event while only a push has announced it. */
+  /** The SOS id. The SOS store lacks the event if only its push has been received. */
   id: string;
   personName: string;
 }

@@ -12,7 +12,10 @@ interface PersistedStoreOptions<T> {
   recoveryState?: Partial<T>;
 }
 
-/** Creates a store that is loaded synchronously and written before any other listener runs. */
+/**
+ * Creates a store that is loaded synchronously and written before any other listener runs.
+ * zustand's `persist` writes after the listeners, so an action could be sent before it is stored.
+ */
 export const createPersistedStore = <T extends object>(
   platform: PersistencePlatform,
   { key, schema, initialState, recoveryState = {} }: PersistedStoreOptions<T>

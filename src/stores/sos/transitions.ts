@@ -2,14 +2,14 @@ import type { SosEvent } from '@/api/types';
 
 import type { SosState } from './store';
 
-/** Closure is final, so it outranks the version, which a database restore can lower. */
+/** Closure is final and takes precedence over `version`, which a database restore can decrease. */
 const isNewer = (incoming: SosEvent, stored: SosEvent | undefined): boolean => {
   if (!stored) return true;
   if (incoming.status !== stored.status) return stored.status === 'active';
   return incoming.version > stored.version;
 };
 
-/** The one entry for socket messages, polls and write responses. Returns `state` if unchanged. */
+/** Merges socket messages, polls and write responses. Returns `state` if unchanged. */
 export const mergeEvents = (state: SosState, events: SosEvent[]): SosState => {
   const newerEvents = events.filter((event) => isNewer(event, state.eventsById.get(event.id)));
   if (newerEvents.length === 0) return state;

@@ -13,11 +13,11 @@ const RESERVED_CLOSE_CODES = [1005, 1006];
 export interface SocketLink {
   /** Whether the server has sent its snapshot and still holds the socket open. */
   isSubscribed: () => boolean;
-  /** Whether the server owes this socket neither its snapshot nor a version of `events`. */
+  /** Whether this socket has received its snapshot and the current version of `events`. */
   isIdle: (events: SosEvent[]) => boolean;
-  /** Holds everything that the server sends, without closing the socket. */
+  /** Buffers everything that the server sends, without closing the socket. */
   stall: () => void;
-  /** Delivers what `stall` held. */
+  /** Delivers what `stall` buffered. */
   resume: () => void;
   /** Sends `message` to the phone as the server would, even while stalled. */
   sendMessage: (message: unknown) => void;
@@ -32,18 +32,18 @@ export const createSocketLink = (
 ): SocketLink => {
   const heartbeatTimer = createTimer(scheduler);
   const receivedVersions = new Map<string, number>();
-  let heldDeliveries: (() => void)[] | null = null;
+  let bufferedDeliveries: (() => void)[] | null = null;
   let hasSnapshot = false;
 
-  const deliver = (delivery: () => void): void => {
-    if (heldDeliveries) heldDeliveries.push(delivery);
+  const dispatchDelivery = (delivery: () => void): void => {
+    if (bufferedDeliveries) bufferedDeliveries.push(delivery);
     else delivery();
   };
 
   const relayMessage = (message: ServerMessage): void => {
     const json = JSON.stringify(message);
     const mappedJson = virtualTime?.mapTimestamps(json) ?? json;
-    deliver(() => phoneSocket.send(mappedJson));
+    dispatchDelivery(() => phoneSocket.send(mappedJson));
   };
 
   const scheduleHeartbeat = (onDutyCount: number): void =>
@@ -64,19 +64,20 @@ export const createSocketLink = (
 
   serverSocket.on('message', (data: Buffer) => {
     const message = JSON.parse(data.toString()) as ServerMessage;
-    if (message.type === 'sos.updated')
+    if (message.type === 'sos.updated') {
       receivedVersions.set(message.event.id, message.event.version);
+    }
     if (message.type === 'snapshot') {
       hasSnapshot = true;
       for (const { id, version } of message.events) receivedVersions.set(id, version);
-      // The server's heartbeats follow real time, so the link sends its own in their place.
+      // The server's heartbeats follow real time, so the link replaces them with its own.
       if (virtualTime) scheduleHeartbeat(message.onDutyCount);
     }
     if (!virtualTime || message.type !== 'heartbeat') relayMessage(message);
   });
   serverSocket.on('close', (code) => {
     heartbeatTimer.cancel();
-    deliver(() => close(code));
+    dispatchDelivery(() => close(code));
   });
   phoneSocket.on('message', (data: Buffer) => serverSocket.send(data.toString()));
 
@@ -86,11 +87,11 @@ export const createSocketLink = (
       serverSocket.readyState === WebSocket.CLOSED ||
       (serverSocket.readyState === WebSocket.OPEN && hasSnapshot && events.every(hasReceived)),
     stall: () => {
-      heldDeliveries ??= [];
+      bufferedDeliveries ??= [];
     },
     resume: () => {
-      for (const delivery of heldDeliveries ?? []) delivery();
-      heldDeliveries = null;
+      for (const delivery of bufferedDeliveries ?? []) delivery();
+      bufferedDeliveries = null;
     },
     sendMessage: (message) => phoneSocket.send(JSON.stringify(message)),
     close,

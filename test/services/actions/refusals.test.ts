@@ -63,13 +63,24 @@ describe('a queued Resolve', () => {
     ]);
   });
 
-  it('stays reported across a restart until the guard dismisses it', async () => {
+  const setUpRefusal = async () => {
     const { phone, sosId } = await setUpQueuedResolve();
     await community.cancelSos(sosId);
     await phone.goOnline();
+    return phone;
+  };
+
+  it('stays reported across a restart', async () => {
+    const phone = await setUpRefusal();
 
     await phone.restart();
+
     expect(getRefusals(phone)).toHaveLength(1);
+  });
+
+  it('stays dismissed across a restart', async () => {
+    const phone = await setUpRefusal();
+
     for (const { action } of getRefusals(phone)) phone.services.actions.dismissRefusal(action.id);
     await phone.restart();
 

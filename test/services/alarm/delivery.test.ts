@@ -203,7 +203,7 @@ describe('a push', () => {
     expect(phone.platform.siren.isPlaying).toBe(false);
   });
 
-  it('stops alarming when the server does not know its SOS', async () => {
+  it('stops alarming when the server returns 404 for its SOS', async () => {
     const phone = await community.addGuard({ os: 'ios' });
 
     phone.platform.pushGateway.emitMessage({ sosId: 'unknown', personName: PERSON_NAME });

@@ -65,25 +65,33 @@ describe.each(EXITS)('%s', (_name, exitAlarm) => {
 });
 
 describe('the Alarm screen', () => {
-  it("responds and opens the detail on I'm responding", async () => {
+  it.each(['respondToAlarm', 'viewAlarm'] as const)(
+    'is replaced by the detail on %s',
+    async (control) => {
+      const { phone, sosId } = await setUpAlarm();
+
+      phone.services.alarm[control](sosId);
+
+      expect(getCurrentAlarm(phone)).toBeNull();
+      expect(getRequestedScreens(phone)).toEqual([{ screen: 'sos', sosId }]);
+    }
+  );
+
+  it("creates a responder on I'm responding", async () => {
     const { phone, sosId } = await setUpAlarm();
 
     phone.services.alarm.respondToAlarm(sosId);
 
-    expect(getCurrentAlarm(phone)).toBeNull();
-    expect(getRequestedScreens(phone)).toEqual([{ screen: 'sos', sosId }]);
     expect((await community.getSosEvent(sosId)).responders).toMatchObject([
       { label: 'Gate 2', state: 'responding' },
     ]);
   });
 
-  it('opens the detail without responding on View', async () => {
+  it('creates no responder on View', async () => {
     const { phone, sosId } = await setUpAlarm();
 
     phone.services.alarm.viewAlarm(sosId);
 
-    expect(getCurrentAlarm(phone)).toBeNull();
-    expect(getRequestedScreens(phone)).toEqual([{ screen: 'sos', sosId }]);
     expect((await community.getSosEvent(sosId)).responders).toEqual([]);
   });
 
@@ -124,7 +132,7 @@ describe('the Alarm screen', () => {
     expect(getRequestedScreens(phone)).toEqual([{ screen: 'sos', sosId }]);
   });
 
-  it('leaves a silent notice when its SOS closes in the background', async () => {
+  it('posts a silent notice when its SOS closes in the background', async () => {
     const { phone, sosId } = await setUpAlarm();
     await phone.setForeground(false);
 
@@ -170,10 +178,15 @@ describe('a timed-out alarm', () => {
     return scenario;
   };
 
-  it('keeps its screen and leaves a notice', async () => {
+  it('keeps its screen', async () => {
     const { phone, sosId } = await setUpTimedOutAlarm();
 
     expect(getCurrentAlarm(phone)).toMatchObject({ id: sosId, status: 'timedOut' });
+  });
+
+  it('posts a notice', async () => {
+    const { phone, sosId } = await setUpTimedOutAlarm();
+
     expect(getDisplayedNotices(phone)).toMatchObject([
       { title: `Missed SOS: ${PERSON_NAME}`, sosId },
     ]);

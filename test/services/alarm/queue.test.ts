@@ -68,7 +68,7 @@ describe('several SOS events', () => {
     expect(phone.platform.siren.isPlaying).toBe(false);
   });
 
-  it('skip one that closes while it waits', async () => {
+  it('skip one that closes while it is queued', async () => {
     const { phone, olderId, newerId } = await setUpTwoAlarms();
 
     await community.cancelSos(newerId);
@@ -77,7 +77,7 @@ describe('several SOS events', () => {
     expect(getAlarmedIds(phone)).toEqual([olderId]);
   });
 
-  it('take over a silenced Alarm screen', async () => {
+  it('replace a silenced Alarm screen', async () => {
     const { phone, sosId } = await setUpAlarm();
     phone.services.alarm.silenceAlarm(sosId);
 

@@ -38,7 +38,7 @@ describe('the number of phones on duty', () => {
 });
 
 describe('an event that began and ended while the phone was offline', () => {
-  const missEvent = async (phone: TestPhone) => {
+  const closeEventDuringOutage = async (phone: TestPhone) => {
     await phone.goOffline();
     const sosId = await community.triggerSos();
     await community.cancelSos(sosId);
@@ -49,7 +49,7 @@ describe('an event that began and ended while the phone was offline', () => {
   it('enters the history without an alarm', async () => {
     const phone = await community.addGuard();
 
-    const sosId = await missEvent(phone);
+    const sosId = await closeEventDuringOutage(phone);
 
     expect(getDisplayedEvent(phone, sosId)?.status).toBe('cancelled');
     expect(getAlarmedIds(phone)).toEqual([]);
@@ -58,7 +58,7 @@ describe('an event that began and ended while the phone was offline', () => {
   it('enters the history when the app returns to the foreground', async () => {
     const phone = await community.addGuard();
     await phone.setForeground(false);
-    const sosId = await missEvent(phone);
+    const sosId = await closeEventDuringOutage(phone);
 
     await phone.setForeground(true);
 

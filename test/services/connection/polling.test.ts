@@ -21,7 +21,7 @@ const addGuardWithoutSocket = async (fault: Fault = { type: 'refuse' }) => {
 describe.each<[string, Fault]>([
   ['rejects', createHtmlFault(403)],
   ['resets', { type: 'refuse' }],
-  ['holds', { type: 'stall' }],
+  ['stalls', { type: 'stall' }],
 ])('behind a proxy that %s every upgrade and passes HTTP', (_description, fault) => {
   it('alarms within 6 s', async () => {
     const phone = await addGuardWithoutSocket(fault);
@@ -87,7 +87,7 @@ describe('while the socket is down', () => {
     expect(getAlarmedIds(phone)).toEqual([sosId]);
   });
 
-  it('learns how an event that left the active list has ended', async () => {
+  it('fetches the final state of an event that left the active list', async () => {
     const phone = await addGuardWithoutSocket();
     const sosId = await community.triggerSos();
     await community.advanceTime(5000);
@@ -137,7 +137,7 @@ describe('a slow poll response that arrives after a newer socket message', () =>
     await community.waitUntilIdle();
   };
 
-  it('leaves the newer version', async () => {
+  it('does not replace the newer version', async () => {
     const { phone, sosId } = await setUpViewer();
     await startSlowPoll(phone);
     const newPosition = getPositionNorthOfPerson(50);
@@ -159,7 +159,7 @@ describe('a slow poll response that arrives after a newer socket message', () =>
     expect(getAlarmedIds(phone)).toEqual([sosId]);
   });
 
-  it('leaves a new event that it lacks sounding', async () => {
+  it('does not stop the alarm of a new event that it lacks', async () => {
     const phone = await community.addGuard();
     await startSlowPoll(phone);
 

@@ -47,7 +47,7 @@ describe('a healthy socket', () => {
   });
 });
 
-describe('a socket that stops carrying data without closing', () => {
+describe('a half-open socket', () => {
   it('still alarms within 16 s', async () => {
     const phone = await community.addGuard();
     phone.getSocket().stall();
@@ -114,7 +114,7 @@ describe('reconnecting', () => {
     expect(phone.network.getRequests()).toEqual([]);
   });
 
-  it('goes on for an hour of upgrades that never complete, one socket at a time', async () => {
+  it('continues for an hour of upgrades that never complete, one socket at a time', async () => {
     const phone = await community.addGuard();
     await phone.goOffline({ type: 'stall' });
     const socketCounts = [];
@@ -166,7 +166,7 @@ describe('reconnecting', () => {
     expect(getConnectionStatus(phone)).toBe('online');
   });
 
-  it('happens at once on a network change while earlier attempts hang', async () => {
+  it('happens at once on a network change while earlier attempts are stalled', async () => {
     const phone = await community.addGuard();
     await phone.goOffline({ type: 'stall' });
     await community.advanceTime(2000);
@@ -191,7 +191,7 @@ describe('reconnecting', () => {
 });
 
 describe('a network change', () => {
-  it('leaves the app online while the server answers', async () => {
+  it('leaves the app online while the server responds', async () => {
     const phone = await community.addGuard();
 
     phone.platform.networkMonitor.emitChange();
@@ -200,7 +200,7 @@ describe('a network change', () => {
     expect(getConnectionStatus(phone)).toBe('online');
   });
 
-  it('leaves the app offline while the server does not answer', async () => {
+  it('leaves the app offline while the server does not respond', async () => {
     const phone = await community.addGuard();
     await phone.goOffline();
 

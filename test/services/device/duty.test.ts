@@ -3,25 +3,41 @@ import { COMMUNITY_NAME } from '../../harness/community';
 import { community } from '../../setup/community';
 
 describe("Android's duty service", () => {
-  it('runs from sign-in to sign-out', async () => {
+  it('does not run before sign-in', async () => {
     const phone = await community.addPhone();
-    const { dutyService } = phone.platform;
-    expect(dutyService?.notification).toBeNull();
 
-    await phone.signIn(community.pin);
-    expect(dutyService?.notification?.body).toContain(COMMUNITY_NAME);
+    expect(phone.platform.dutyService?.notification).toBeNull();
+  });
+
+  it('starts at sign-in with the community name', async () => {
+    const phone = await community.addGuard();
+
+    expect(phone.platform.dutyService?.notification?.body).toContain(COMMUNITY_NAME);
+  });
+
+  it('stops at sign-out', async () => {
+    const phone = await community.addGuard();
 
     phone.services.session.signOut();
     await community.waitUntilIdle();
-    expect(dutyService?.notification).toBeNull();
+
+    expect(phone.platform.dutyService?.notification).toBeNull();
   });
 
-  it('says when the phone is offline', async () => {
+  it('shows an outage in its notification', async () => {
     const phone = await community.addGuard();
 
     await phone.goOffline();
+
     expect(phone.platform.dutyService?.notification?.title).toBe('On duty, offline');
+  });
+
+  it('restores its notification after an outage', async () => {
+    const phone = await community.addGuard();
+    await phone.goOffline();
+
     await phone.goOnline();
+
     expect(phone.platform.dutyService?.notification?.title).toBe('On duty');
   });
 
@@ -43,9 +59,14 @@ describe("Android's duty service", () => {
 });
 
 describe('the display', () => {
-  it('stays awake only on duty', async () => {
+  it('is kept awake on duty', async () => {
     const phone = await community.addGuard();
+
     expect(phone.platform.display.isKeptAwake).toBe(true);
+  });
+
+  it('is not kept awake after sign-out', async () => {
+    const phone = await community.addGuard();
 
     phone.services.session.signOut();
 

@@ -24,6 +24,11 @@ describe('sign-in', () => {
     await phone.signIn(community.pin);
 
     expect(phone.platform.permissions.promptCount).toBe(1);
+  });
+
+  it('does not open the permission gate when every permission is granted', async () => {
+    const phone = await community.addGuard();
+
     expect(getRequestedScreens(phone)).toEqual([]);
   });
 
@@ -56,7 +61,7 @@ describe('sign-in', () => {
     expect(getSignInState(phone).isSubmitting).toBe(false);
   });
 
-  it('does not hold an alarm behind an unanswered prompt', async () => {
+  it('does not delay an alarm while a prompt is pending', async () => {
     const phone = await community.addPhone();
     phone.platform.permissions.showPrompts = createPendingPromise;
     void phone.services.session.signIn(community.pin, '');

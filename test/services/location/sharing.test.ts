@@ -40,7 +40,7 @@ describe('a responding guard', () => {
     expect((await community.getSosEvent(sosId)).responders).toMatchObject([GUARD_POSITION]);
   });
 
-  it('uploads every 10 s while standing still', async () => {
+  it('uploads every 10 s while stationary', async () => {
     const { phone } = await setUpResponder();
 
     await community.advanceTime(35_000);
@@ -80,7 +80,7 @@ describe('a responding guard', () => {
     expect(getRequestBodies(phone, POSITION_ROUTE)).toEqual([getPositionNorthOfPerson(300)]);
   });
 
-  it('is recorded at once, with no position, when GPS never answers', async () => {
+  it('is recorded at once, with no position, when the GPS calls never settle', async () => {
     const { phone, sosId } = await setUpAlarm({
       configurePlatform: ({ locationProvider }) => {
         locationProvider.setForegroundWatch = createPendingPromise;
@@ -136,7 +136,7 @@ describe('a responding guard', () => {
     ]);
   });
 
-  it('learns of a closure from the response to a position', async () => {
+  it('applies a closure from the response to a position upload', async () => {
     const { phone, sosId } = await setUpResponder();
     phone.getSocket().stall();
     await community.cancelSos(sosId);

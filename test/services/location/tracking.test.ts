@@ -11,16 +11,24 @@ import {
 } from '../support/scenarios';
 
 describe('the foreground watch', () => {
-  it('runs only on duty and in the foreground', async () => {
+  it('does not run before sign-in', async () => {
     const phone = await community.addPhone();
-    const { locationProvider } = phone.platform;
-    expect(locationProvider.isWatching).toBe(false);
 
-    await phone.signIn(community.pin);
-    expect(locationProvider.isWatching).toBe(true);
+    expect(phone.platform.locationProvider.isWatching).toBe(false);
+  });
+
+  it('starts at sign-in', async () => {
+    const phone = await community.addGuard();
+
+    expect(phone.platform.locationProvider.isWatching).toBe(true);
+  });
+
+  it('stops in the background', async () => {
+    const phone = await community.addGuard();
 
     await phone.setForeground(false);
-    expect(locationProvider.isWatching).toBe(false);
+
+    expect(phone.platform.locationProvider.isWatching).toBe(false);
   });
 
   it('discards its fix when it stops, so that no alarm shows an old distance', async () => {

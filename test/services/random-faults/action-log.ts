@@ -3,8 +3,8 @@ import type { GuardAction } from '@/stores/action-queue/store';
 
 import type { RecordedRequest } from '../../harness/network';
 
-/** An action that the guard took, with the request that the API contract prescribes for it. */
-export interface TakenAction {
+/** A guard's action, with the request that the API contract prescribes for it. */
+export interface PerformedAction {
   sosId: string;
   request: string;
   /** The part of the event that the action sets. A later action on it replaces the result. */
@@ -16,12 +16,12 @@ const formatRequest = ({ route, body }: Pick<RecordedRequest, 'route' | 'body'>)
   `${route} ${JSON.stringify(body ?? null)}`;
 
 /** The simulated community has one guard, so any responder is that guard. */
-export const describeAction = (sosId: string, action: GuardAction): TakenAction => {
+export const describeAction = (sosId: string, action: GuardAction): PerformedAction => {
   const createEntry = (
     method: string,
     resource: string,
     body: object | null,
-    hasResult: TakenAction['hasResult']
+    hasResult: PerformedAction['hasResult']
   ) => ({
     sosId,
     request: formatRequest({ route: `${method} /sos/${sosId}/${resource}`, body }),

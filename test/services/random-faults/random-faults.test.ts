@@ -5,7 +5,7 @@ import { sosEventSchema } from '@/api/response-schemas';
 import { ACTION_ROUTE } from '../../harness/network';
 import { resetCommunity } from '../../setup/community';
 import { getCurrentAlarm, getDisplayedEvent, getRefusals } from '../support/phone-state';
-import { describeAction, groupRetries, type TakenAction } from './action-log';
+import { describeAction, groupRetries, type PerformedAction } from './action-log';
 import { type Command, commandArbitrary } from './commands';
 import { type Simulation, startSimulation } from './simulation';
 
@@ -14,9 +14,13 @@ const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 25);
 const COMMAND_COUNT = 40;
 const TIMEOUT_PER_RUN_MS = 20_000;
 
-/** Acknowledges one alarm after another, until every active SOS has been heard. */
-const expectActiveEventsToAlarm = async ({ getUnheardIds, phone, runCommand }: Simulation) => {
-  for (let sosIds = await getUnheardIds(); sosIds.length > 0; sosIds = await getUnheardIds()) {
+/** Acknowledges one alarm after another, until every active SOS has alarmed. */
+const expectActiveEventsToAlarm = async ({ getPendingAlarmIds, phone, runCommand }: Simulation) => {
+  for (
+    let sosIds = await getPendingAlarmIds();
+    sosIds.length > 0;
+    sosIds = await getPendingAlarmIds()
+  ) {
     expect(phone.platform.siren.isPlaying).toBe(true);
     expect(sosIds).toContain(getCurrentAlarm(phone)?.id);
     await runCommand({ type: 'advanceTime', durationMs: 1000 });
@@ -33,19 +37,19 @@ const expectNoRepeatedAlarm = ({ alarms, phone }: Simulation) => {
 const expectActionsAppliedOrReported = async ({
   getServerEvents,
   phone,
-  takenActions,
+  performedActions,
 }: Simulation) => {
   const deliveries = groupRetries(phone.network.getRequests(ACTION_ROUTE));
   expect(deliveries.map(({ request }) => request)).toEqual(
-    takenActions.map(({ request }) => request)
+    performedActions.map(({ request }) => request)
   );
 
   const serverEvents = await getServerEvents();
-  const isInEffect = ({ sosId, hasResult }: TakenAction) =>
+  const isInEffect = ({ sosId, hasResult }: PerformedAction) =>
     serverEvents.some((event) => event.id === sosId && hasResult(event));
 
   // An action that a closed event refuses needs no report if that event shows its result anyway.
-  const lostActions = takenActions.filter(
+  const lostActions = performedActions.filter(
     (action, index) => !deliveries[index]?.isApplied && !isInEffect(action)
   );
   const reportedActions = getRefusals(phone).map(({ action }) =>
@@ -55,7 +59,7 @@ const expectActionsAppliedOrReported = async ({
     lostActions.map(({ request }) => request)
   );
 
-  const unreportedActions = takenActions.filter((action) => !lostActions.includes(action));
+  const unreportedActions = performedActions.filter((action) => !lostActions.includes(action));
   const lastActions = new Map(unreportedActions.map((action) => [action.target, action]));
   expect([...lastActions.values()].filter((action) => !isInEffect(action))).toEqual([]);
 };

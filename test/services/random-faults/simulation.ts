@@ -6,7 +6,7 @@ import { PERSON_NAME } from '../../harness/community';
 import { community } from '../../setup/community';
 import { getDisplayedEvent } from '../support/phone-state';
 import { getPositionNorthOfPerson } from '../support/scenarios';
-import { describeAction, type TakenAction } from './action-log';
+import { describeAction, type PerformedAction } from './action-log';
 import type { Command } from './commands';
 
 /** The heartbeat timeout, or a request timeout and the longest backoff, plus a second. */
@@ -16,7 +16,7 @@ type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
 
 const selectElement = <T>(elements: T[], index: number) => elements[index % elements.length];
 
-/** One guard's phone under commands. It records what the guard heard, saw and did. */
+/** Runs commands on one phone, and records its alarms, event versions and actions. */
 export const startSimulation = async () => {
   const sosIds: string[] = [];
   const eventVersions: SosEvent[] = [];
@@ -26,7 +26,7 @@ export const startSimulation = async () => {
   const knownClosedIds = new Set<string>();
   const knownVersions = new Map<string, number>();
   const regressedIds = new Set<string>();
-  const takenActions: TakenAction[] = [];
+  const performedActions: PerformedAction[] = [];
 
   const observeNotifications = ({ notifier }: FakePlatform) => {
     const { showAlarm } = notifier;
@@ -72,7 +72,8 @@ export const startSimulation = async () => {
     if (!phone.isRunning() || currentAlarm?.status !== 'sounding' || isInputBlocked) return;
     const sosId = currentAlarm.id;
     acknowledgedIds.add(sosId);
-    if (control === 'respondToAlarm') takenActions.push(describeAction(sosId, { type: 'respond' }));
+    if (control === 'respondToAlarm')
+      performedActions.push(describeAction(sosId, { type: 'respond' }));
     phone.services.alarm[control](sosId);
   };
 
@@ -113,7 +114,7 @@ export const startSimulation = async () => {
     for (const button of buttons) {
       const event = getDisplayedEvent(phone, sosId);
       const action = event?.status === 'active' ? tapButton(event, button) : null;
-      if (action) takenActions.push(describeAction(sosId, action));
+      if (action) performedActions.push(describeAction(sosId, action));
     }
   };
 
@@ -136,7 +137,7 @@ export const startSimulation = async () => {
   };
 
   /** A stalled socket stays stalled: the app has to detect it. */
-  const recover = async (hasNetworkEvent: boolean) => {
+  const recoverFromFaults = async (hasNetworkEvent: boolean) => {
     if (!phone.isRunning()) await phone.restart();
     phone.network.clearFaults();
     if (hasNetworkEvent) phone.platform.networkMonitor.emitChange();
@@ -154,7 +155,7 @@ export const startSimulation = async () => {
       case 'cancelSos':
         return changeActiveEvent(command.index, community.cancelSos);
       case 'recover':
-        return recover(command.hasNetworkEvent);
+        return recoverFromFaults(command.hasNetworkEvent);
       case 'kill':
         return phone.kill();
       case 'restart':
@@ -193,13 +194,21 @@ export const startSimulation = async () => {
   };
 
   /** Returns the active events whose siren the guard has neither acknowledged nor let time out. */
-  const getUnheardIds = async () =>
+  const getPendingAlarmIds = async () =>
     (await getServerEvents())
       .filter(({ status }) => status === 'active')
       .map(({ id }) => id)
       .filter((id) => !acknowledgedIds.has(id) && !timedOutIds.has(id));
 
-  return { alarms, getServerEvents, getUnheardIds, phone, regressedIds, runCommand, takenActions };
+  return {
+    alarms,
+    getServerEvents,
+    getPendingAlarmIds,
+    phone,
+    regressedIds,
+    runCommand,
+    performedActions,
+  };
 };
 
 export type Simulation = Awaited<ReturnType<typeof startSimulation>>;

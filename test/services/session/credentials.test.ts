@@ -22,7 +22,7 @@ describe('the token', () => {
     expect(routes.join()).not.toContain(getToken(phone));
   });
 
-  it('leaves secure storage once the server has ended its session', async () => {
+  it('is removed from secure storage once the server has ended its session', async () => {
     const phone = await community.addGuard();
     const token = getToken(phone);
 
@@ -53,7 +53,7 @@ describe('the token', () => {
     expect(phone.platform.siren.warningCount).toBe(1);
   });
 
-  it('ends the session when the server does not know it', async () => {
+  it('ends the session when the server rejects it', async () => {
     const phone = await community.addGuard();
     for (const [key, value] of phone.device.secureEntries) {
       phone.device.secureEntries.set(key, value.replace(getToken(phone), 'unknown'));
@@ -66,16 +66,30 @@ describe('the token', () => {
 });
 
 describe('a token without a stored session', () => {
-  it('is signed out and deleted after a reinstall', async () => {
+  const setUpReinstall = async () => {
     const phone = await community.addGuard({ os: 'ios' });
     const token = getToken(phone);
     phone.device.storageEntries.clear();
-
     await phone.restart();
+    return { phone, token };
+  };
+
+  it('leaves a reinstalled app signed out, without a message or a sound', async () => {
+    const { phone } = await setUpReinstall();
 
     expect(getSession(phone)).toMatchObject({ isSignedIn: false, endReason: null });
     expect(phone.platform.siren.warningCount).toBe(0);
+  });
+
+  it('has its session ended on the server', async () => {
+    await setUpReinstall();
+
     expect(await community.getActiveSessions()).toEqual([]);
+  });
+
+  it('is removed from secure storage', async () => {
+    const { phone, token } = await setUpReinstall();
+
     expect([...phone.device.secureEntries.values()].join()).not.toContain(token);
   });
 

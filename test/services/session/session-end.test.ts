@@ -107,12 +107,20 @@ describe('a close code alone', () => {
 });
 
 describe('sign-out', () => {
-  it('ends the session on the server, without a message or a sound', async () => {
+  it('ends the session on the server', async () => {
     const phone = await community.addGuard();
 
     phone.services.session.signOut();
 
     expect(await community.getActiveSessions()).toEqual([]);
+  });
+
+  it('shows no message and plays no sound', async () => {
+    const phone = await community.addGuard();
+
+    phone.services.session.signOut();
+    await community.waitUntilIdle();
+
     expect(getSession(phone)).toMatchObject({ isSignedIn: false, endReason: null });
     expect(phone.platform.siren.warningCount).toBe(0);
   });

@@ -56,7 +56,7 @@ describe('sign-in', () => {
     await expect(phone.signIn(community.pin)).resolves.toEqual({ type: 'invalidPin' });
   });
 
-  it('reports the wait of a 429', async () => {
+  it('reports the retry time of a 429', async () => {
     const phone = await community.addPhone();
     phone.network.addFault(createProblemFault(429, 'rate_limited', { 'retry-after': '90' }));
 

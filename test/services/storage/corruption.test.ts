@@ -37,8 +37,8 @@ const setUpKilledAlarm = async () => {
   return { phone, sosId };
 };
 
-describe('an SOS alarms and takes a response after a restart', () => {
-  const restartAndRespond = async ({ phone, sosId }: Scenario) => {
+describe('an SOS alarms and accepts a response after a restart', () => {
+  const respondAfterRestart = async ({ phone, sosId }: Scenario) => {
     await phone.restart();
     const { isPlaying } = phone.platform.siren;
     phone.services.alarm.respondToAlarm(sosId);
@@ -51,7 +51,7 @@ describe('an SOS alarms and takes a response after a restart', () => {
     expect(phone.device.storageEntries.size).toBe(KEY_PREFIXES.length);
     corruptEntries(phone.device.storageEntries, keyPrefix);
 
-    const result = await restartAndRespond({ phone, sosId });
+    const result = await respondAfterRestart({ phone, sosId });
 
     expect(result).toMatchObject({ isPlaying: true, responders: [GUARD_POSITION] });
   });
@@ -60,7 +60,7 @@ describe('an SOS alarms and takes a response after a restart', () => {
     const { phone, sosId } = await setUpKilledAlarm();
     corruptEntries(phone.device.storageEntries, '', corruptValue);
 
-    const result = await restartAndRespond({ phone, sosId });
+    const result = await respondAfterRestart({ phone, sosId });
 
     expect(result).toMatchObject({ isPlaying: true, responders: [GUARD_POSITION] });
   });
@@ -108,13 +108,24 @@ describe('corrupt credentials', () => {
 });
 
 describe('a corrupt action queue', () => {
-  it('is reported across restarts until the guard dismisses the message', async () => {
+  const setUpCorruptQueue = async () => {
     const { phone } = await setUpResponder();
     corruptEntries(phone.device.storageEntries, 'action-queue');
     await phone.restart();
+    return phone;
+  };
+
+  it('stays reported across a restart', async () => {
+    const phone = await setUpCorruptQueue();
 
     await phone.restart();
+
     expect(phone.stores.actionQueue.getState().wasUnreadable).toBe(true);
+  });
+
+  it('is not reported again after the guard dismisses the message', async () => {
+    const phone = await setUpCorruptQueue();
+
     phone.services.actions.dismissUnreadableQueueMessage();
     await phone.restart();
 
@@ -123,14 +134,23 @@ describe('a corrupt action queue', () => {
 });
 
 describe('a full disk', () => {
-  it('prevents neither the alarm nor the response', async () => {
+  const setUpAlarmOnFullDisk = async () => {
     const phone = await community.addGuard();
     phone.platform.storage.setItem = () => {
       throw new Error('No space left on device');
     };
+    return { phone, sosId: await community.triggerSos() };
+  };
 
-    const sosId = await community.triggerSos();
+  it('does not prevent the alarm', async () => {
+    const { phone } = await setUpAlarmOnFullDisk();
+
     expect(phone.platform.siren.isPlaying).toBe(true);
+  });
+
+  it('does not prevent the response', async () => {
+    const { phone, sosId } = await setUpAlarmOnFullDisk();
+
     phone.services.alarm.respondToAlarm(sosId);
 
     expect(phone.platform.siren.isPlaying).toBe(false);

@@ -6,8 +6,8 @@ import { getDisplayedNotices } from '../support/phone-state';
 describe('the offline warning', () => {
   it.each<[string, Fault]>([
     ['refuses', { type: 'refuse' }],
-    ['holds', { type: 'stall' }],
-    ['answers with a portal page', createHtmlFault(200)],
+    ['stalls', { type: 'stall' }],
+    ['returns a portal page for', createHtmlFault(200)],
   ])('sounds after 60 s on a network that %s every request', async (_name, fault) => {
     const phone = await community.addGuard();
     await phone.goOffline(fault);

@@ -21,7 +21,7 @@ const setUpNavigatingResponder = async () => {
 };
 
 describe('a responder in the navigation app', () => {
-  it('is told audibly of a cancellation', async () => {
+  it('is notified audibly of a cancellation', async () => {
     const { notices, sosId } = await setUpNavigatingResponder();
 
     await community.cancelSos(sosId);
@@ -31,7 +31,7 @@ describe('a responder in the navigation app', () => {
     ]);
   });
 
-  it('is told audibly who resolved the event', async () => {
+  it('is notified audibly of a resolution, with the label', async () => {
     const { notices, sosId } = await setUpNavigatingResponder();
 
     await resolveByOtherGuard(sosId);
@@ -39,7 +39,7 @@ describe('a responder in the navigation app', () => {
     expect(notices).toMatchObject([{ body: 'Resolved by Patrol', isAudible: true }]);
   });
 
-  it('is told once of a closure during an outage', async () => {
+  it('is notified once of a closure during an outage', async () => {
     const { notices, phone, sosId } = await setUpNavigatingResponder();
     await phone.goOffline();
     await community.cancelSos(sosId);
@@ -50,7 +50,7 @@ describe('a responder in the navigation app', () => {
     expect(notices).toMatchObject([{ body: 'Cancelled by sender' }]);
   });
 
-  it('is told of a closure that happened while the app was not running', async () => {
+  it('is notified of a closure that happened while the app was not running', async () => {
     const { phone, sosId } = await setUpNavigatingResponder();
     await phone.kill();
     await community.cancelSos(sosId);
@@ -63,7 +63,7 @@ describe('a responder in the navigation app', () => {
   it.each([
     ['medicalNeeded', 'Medical needed'],
     ['policeNeeded', 'Police needed'],
-  ] as const)('is told when %s is set, and not when it is cleared', async (flag, label) => {
+  ] as const)('is notified when %s is set, and not when it is cleared', async (flag, label) => {
     const { notices, sosId } = await setUpNavigatingResponder();
     const otherPhone = await community.addGuard();
 
@@ -75,7 +75,7 @@ describe('a responder in the navigation app', () => {
     expect(notices).toMatchObject([{ title: `${label}: ${PERSON_NAME}`, isAudible: true }]);
   });
 
-  it('is not told of their own actions when the server confirms them', async () => {
+  it('is not notified of their own actions when the server confirms them', async () => {
     const { phone, sosId } = await setUpResponder();
     await phone.goOffline();
     phone.services.actions.setFlag(sosId, 'policeNeeded', true);
@@ -87,7 +87,7 @@ describe('a responder in the navigation app', () => {
     expect(phone.platform.notifier.noticeLog).toEqual([]);
   });
 
-  it('is told once when the person is more than 100 m from the destination', async () => {
+  it('is notified once when the person is more than 100 m from the destination', async () => {
     const { notices, sosId } = await setUpNavigatingResponder();
 
     await community.movePerson(sosId, getPositionNorthOfPerson(99));
@@ -98,7 +98,7 @@ describe('a responder in the navigation app', () => {
     expect(notices).toHaveLength(1);
   });
 
-  it('is told of movement from the new destination after opening Directions again', async () => {
+  it('is notified of movement from the destination that Directions opened last', async () => {
     const { notices, phone, sosId } = await setUpNavigatingResponder();
     await community.movePerson(sosId, getPositionNorthOfPerson(150));
     await phone.setForeground(true);

@@ -17,7 +17,7 @@ const VIBRATION_PATTERN_MS = [0, 1000];
 const RESUME_INTERVAL_MS = 1000;
 
 export const createSiren = (logger: Logger): Siren => {
-  const enqueue = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
   let player: AudioPlayer | undefined;
   /** Defined while the siren is active. */
   let stopTimeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -69,12 +69,12 @@ export const createSiren = (logger: Logger): Siren => {
   };
 
   const handleTimeout = (): void => {
-    enqueue(stopSiren).catch((error: unknown) => logger.warn('stopSiren failed', error));
+    enqueueOperation(stopSiren).catch((error: unknown) => logger.warn('stopSiren failed', error));
   };
 
   return {
     start: (durationMs) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         clearTimers();
         stopTimeoutId = setTimeout(handleTimeout, durationMs);
         resumeIntervalId = setInterval(resumePausedPlayer, RESUME_INTERVAL_MS);
@@ -82,9 +82,9 @@ export const createSiren = (logger: Logger): Siren => {
         Vibration.vibrate(VIBRATION_PATTERN_MS, true);
         await playSound(sirenSource, { loop: true });
       }),
-    stop: () => enqueue(stopSiren),
+    stop: () => enqueueOperation(stopSiren),
     playWarning: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         if (stopTimeoutId !== undefined) return;
         Vibration.vibrate();
         await playSound(warningSource, { loop: false });

@@ -68,7 +68,7 @@ describe('applyQueuedActions', () => {
     expect(applyActions(event, SET_POLICE, { ...SET_POLICE, value: false })).toEqual(event);
   });
 
-  it("resolves in the guard's name", () => {
+  it("resolves with the guard's label", () => {
     expect(applyActions(activeEvent, RESOLVE)).toMatchObject({
       status: 'resolved',
       resolvedAt: CREATED_AT,

@@ -41,7 +41,7 @@ describe('getAlarmQueue', () => {
     expect(getQueuedIds([newerEvent, closedEvent], { pushMessages })).toEqual(['newer', 'pushed']);
   });
 
-  it.each(['acknowledgedSosIds', 'timedOutSosIds'])('leaves out %s', (field) => {
+  it.each(['acknowledgedSosIds', 'timedOutSosIds'])('excludes %s', (field) => {
     const history = { pushMessages: createPushMessages('pushed'), [field]: ['older', 'pushed'] };
 
     expect(getQueuedIds([olderEvent, newerEvent], history)).toEqual(['newer']);

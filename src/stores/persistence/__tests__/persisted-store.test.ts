@@ -4,6 +4,7 @@ import { createFakePlatform } from '../../../../dev/fakes/platform';
 import { createPersistedStore } from '../persisted-store';
 
 const KEY = 'counter';
+const VALID_TEXT = '{"version":1,"state":{"count":3,"isRecovered":false}}';
 
 const setUpStore = (storedText?: string) => {
   const platform = createFakePlatform({ os: 'android' });
@@ -23,10 +24,11 @@ describe('a persisted store', () => {
   });
 
   it('loads the stored value synchronously', () => {
-    const { store } = setUpStore('{"version":1,"state":{"count":3,"isRecovered":false}}');
+    expect(setUpStore(VALID_TEXT).store.getState().count).toBe(3);
+  });
 
-    expect(store.getState().count).toBe(3);
-    expect(store.getInitialState().count).toBe(0);
+  it('keeps `initialState` for a reset after loading a stored value', () => {
+    expect(setUpStore(VALID_TEXT).store.getInitialState().count).toBe(0);
   });
 
   it.each([

@@ -14,7 +14,7 @@ describe('mergeEvents', () => {
     expect(mergeEvents(createState(first), [second])).toEqual(createState(first, second));
   });
 
-  it('takes a higher version', () => {
+  it('applies a higher version', () => {
     const newerEvent = createEvent({ version: 7 });
 
     expect(mergeEvents(createState(createEvent({ version: 3 })), [newerEvent])).toEqual(
@@ -28,7 +28,7 @@ describe('mergeEvents', () => {
     expect(mergeEvents(state, [createEvent({ version, medicalNeeded: true })])).toBe(state);
   });
 
-  it('takes a closure whatever its version', () => {
+  it('applies a closure regardless of its version', () => {
     const closedEvent = createCancelledEvent({ version: 2 });
 
     expect(mergeEvents(createState(createEvent({ version: 9 })), [closedEvent])).toEqual(
