@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const MIN_REGULAR_HEIGHT = 700;
+const MIN_FORM_HEIGHTS = { regular: 480, largeText: 560 };
 /** These widths are in points at a font scale of 1. */
 const MIN_REGULAR_WIDTH = 340;
 const MIN_ROW_WIDTH = 270;
@@ -20,10 +21,9 @@ export const useIsNarrow = (): boolean => useScaledWidth() < MIN_REGULAR_WIDTH;
 /** Whether the system font scale is so large, for this window, that rows must become columns. */
 export const useIsLargeText = (): boolean => useScaledWidth() < MIN_ROW_WIDTH;
 
-/** Whether the open keyboard leaves room for only a form's field and its main button. */
+/** Whether the height above the keyboard fits only a form's field and its main button. */
 export const useIsKeyboardConstrained = (): boolean => {
-  const isCompact = useIsCompact();
-  const isLargeText = useIsLargeText();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  return isKeyboardVisible && (isCompact || isLargeText);
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return height - keyboardHeight < MIN_FORM_HEIGHTS[useIsLargeText() ? 'largeText' : 'regular'];
 };

@@ -160,6 +160,6 @@ describe('resolving', () => {
 
   it('leaves a long name out of the title', async () => {
     await renderResolveSheet(createEvent({ personName: 'Nomathemba van der Westhuizen' }));
-    expect(screen.getByRole('heading')).toHaveTextContent('Resolve this SOS?');
+    expect(screen.getByRole('heading')).toHaveTextContent('Resolve SOS?');
   });
 });

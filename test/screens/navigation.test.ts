@@ -24,6 +24,13 @@ describe('session routes', () => {
   });
 });
 
+describe('the swipe back', () => {
+  it('starts only at the edge, so that the map can be panned', async () => {
+    await renderDetail(createEvent());
+    expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+  });
+});
+
 describe('requested screens', () => {
   it('does not open a detail twice', async () => {
     const phone = await renderDetail(createEvent());

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { type ApiClient, createApiClient } from '@/api/client';
 import type { SosEvent } from '@/api/types';
@@ -86,7 +86,12 @@ export const renderPhone = async ({
   jest.useFakeTimers();
   virtualTime = createVirtualTime();
   mockApiClient(responses);
-  jest.mocked(useKeyboardState).mockReturnValue(isKeyboardVisible);
+  const keyboardState = {
+    ...KeyboardController.state(),
+    isVisible: isKeyboardVisible,
+    height: 336,
+  };
+  jest.mocked(useKeyboardState).mockImplementation((selector) => selector?.(keyboardState));
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
 
   const platform = createFakePlatform({ os, MapView, ...virtualTime });

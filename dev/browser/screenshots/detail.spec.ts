@@ -24,6 +24,7 @@ test('a response', async ({ captureScreen, community, page, phone, text }) => {
   await page.getByLabel('Note').fill(NOTE);
   await captureScreen('detail-resolve-keyboard', { hasKeyboard: true });
 
+  await page.getByLabel('Note').clear();
   await phone.pressButton('Keep active');
   await phone.pressButton("I'm responding");
   await page.getByRole('switch', { name: 'Medical needed' }).click();
