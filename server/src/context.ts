@@ -14,7 +14,7 @@ export interface ServerContext {
   timings: Timings;
   logger: Logger;
   metrics: Metrics;
-  /** One pool per kind of caller, so that no flood of requests can take an SOS's connection. */
+  /** One pool per kind of caller, so that phones cannot exhaust the connections for triggers. */
   databases: Record<'integration' | 'guard' | 'handshake' | 'signIn', Database>;
   pinHasher: PinHasher;
   activityTracker: ActivityTracker;

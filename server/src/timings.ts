@@ -7,9 +7,9 @@ export interface Timings {
   heartbeatIntervalMs: number;
   activityFlushIntervalMs: number;
   drillDelayMs: number;
-  /** How often the worker looks for scheduled jobs that became due. */
+  /** Interval at which the worker polls for scheduled jobs that are due. */
   jobPollIntervalMs: number;
-  /** How long a stopping server waits for its connections to close. */
+  /** Time that connections get to close during shutdown. */
   drainTimeoutMs: number;
 }
 

@@ -72,7 +72,11 @@ test('concurrent responses each get their own version', async ({ guards, sos }) 
   expect(events.map((event) => event.responders.length)).toEqual([1, 2, 3, 4, 5, 6]);
 });
 
-test('every socket ends on the last of many concurrent changes', async ({ guard, guards, sos }) => {
+test('every socket receives the last of many concurrent changes', async ({
+  guard,
+  guards,
+  sos,
+}) => {
   const sockets = await Promise.all(guards.map((item) => item.connectSocket()));
 
   await Promise.all(

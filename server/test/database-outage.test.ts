@@ -7,6 +7,9 @@ import { openSocket } from './support/socket-client.js';
 import { startTestServer } from './support/test-server.js';
 
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
+const TERMINATE_LISTENER = `
+  SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+  WHERE datname = current_database() AND application_name = 'watchpost-listener'`;
 
 const test = baseTest
   .extend('instance', async ({ proxy }, { onCleanup }) => {
@@ -35,19 +38,30 @@ describe.for(['refuseConnections', 'hangConnections'] as const)('after %s', (sta
     expect(responses).toMatchObject(Array(5).fill(UNAVAILABLE));
   });
 
-  test('the instance is alive but not ready', async ({ proxy, instance }) => {
+  test('/readyz is 503', async ({ proxy, instance }) => {
     proxy[startOutage]();
 
     expect(await instance.getStatus('/readyz')).toBe(503);
+  });
+
+  test('/healthz is 200', async ({ proxy, instance }) => {
+    proxy[startOutage]();
+
     expect(await instance.getStatus('/healthz')).toBe(200);
   });
 
-  test('open and new sockets close with 1013', async ({ proxy, instance, guard }) => {
+  test('an open socket closes with 1013', async ({ proxy, guard }) => {
     const socket = await guard.connectSocket();
 
     proxy[startOutage]();
 
     expect(await socket.waitForClose()).toBe(1013);
+  });
+
+  test('a new socket closes with 1013', async ({ proxy, instance }) => {
+    proxy[startOutage]();
+    await waitUntil(async () => (await instance.getMetric('watchpost_listener_connected')) === 0);
+
     expect(await (await openSocket(instance.url)).waitForClose()).toBe(1013);
   });
 
@@ -76,22 +90,23 @@ describe.for(['refuseConnections', 'hangConnections'] as const)('after %s', (sta
   });
 });
 
-test('a terminated listener closes the sockets and reconnects', async ({
-  database,
-  instance,
-  community,
-  guard,
-}) => {
+test('a terminated listener closes the sockets with 1013', async ({ database, guard }) => {
   const socket = await guard.connectSocket();
 
-  await database.queryRows(`
-    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND application_name = 'watchpost-listener'`);
+  await database.queryRows(TERMINATE_LISTENER);
 
   expect(await socket.waitForClose()).toBe(1013);
+});
+
+test('a terminated listener reconnects', async ({ database, instance, community, guard }) => {
+  const socket = await guard.connectSocket();
+  await database.queryRows(TERMINATE_LISTENER);
+  await socket.waitForClose();
   await expect.poll(() => instance.getStatus('/readyz')).toBe(200);
   const newSocket = await guard.connectSocket();
+
   const sos = await community.triggerSos();
+
   expect(await newSocket.waitForEvent(sos)).toEqual(sos);
 });
 

@@ -26,7 +26,7 @@ test('a drill reaches no other session', async ({ community, guard }) => {
   expect((await otherGuard.getSession()).body).not.toHaveProperty('drillId');
 });
 
-test('a polling phone sees its drill for 60 s', async ({ database, guard }) => {
+test('GET /sessions/me includes drillId for 60 s', async ({ database, guard }) => {
   const { drillId } = await getBody(guard.scheduleDrill());
   await expect.poll(async () => (await guard.getSession()).body.drillId).toBe(drillId);
 

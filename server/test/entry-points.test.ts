@@ -7,6 +7,28 @@ import { test } from './support/fixtures.js';
 import { getBody } from './support/http-client.js';
 import { createServerClient } from './support/test-server.js';
 
+async function startProductionServer(databaseUrl: string) {
+  const entry = startEntry('src/main.ts', {
+    ...DEVELOPMENT_SECRETS,
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    TRUST_PROXY_HOPS: '0',
+  });
+  const port = await entry.waitForOutput(/"port":(\d+)/);
+  return { entry, client: createServerClient(`http://127.0.0.1:${port}`) };
+}
+
+async function startDevelopmentServer(databaseUrl: string) {
+  const entry = startEntry('dev/main.ts', {
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+  });
+  const port = await entry.waitForOutput(/localhost:(\d+)/);
+  return { entry, client: createServerClient(`http://127.0.0.1:${port}`) };
+}
+
 describe('src/main.ts', () => {
   test('exits with the name of a missing variable', async ({ database }) => {
     const entry = startEntry('src/main.ts', { ...DEVELOPMENT_SECRETS, DATABASE_URL: database.url });
@@ -17,18 +39,19 @@ describe('src/main.ts', () => {
     });
   });
 
-  test('drains its sockets and running requests on SIGTERM', async ({ database }) => {
-    const entry = startEntry('src/main.ts', {
-      ...DEVELOPMENT_SECRETS,
-      DATABASE_URL: database.url,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      TRUST_PROXY_HOPS: '0',
-    });
-    const server = createServerClient(
-      `http://127.0.0.1:${await entry.waitForOutput(/"port":(\d+)/)}`
-    );
-    const community = await server.createCommunity();
+  test('on SIGTERM, closes its sockets with 1001', async ({ database }) => {
+    const { entry, client } = await startProductionServer(database.url);
+    const guard = await (await client.createCommunity()).createGuard();
+    const socket = await guard.connectSocket();
+
+    entry.child.kill('SIGTERM');
+
+    expect(await socket.waitForClose()).toBe(1001);
+  });
+
+  test('on SIGTERM, finishes a running request before it exits with 0', async ({ database }) => {
+    const { entry, client } = await startProductionServer(database.url);
+    const community = await client.createCommunity();
     const guard = await community.createGuard();
     const sos = await community.triggerSos();
     const socket = await guard.connectSocket();
@@ -40,7 +63,7 @@ describe('src/main.ts', () => {
         const write = guard.resolveSos(sos.id);
         await database.waitUntilBlocked('FROM sos_events');
         entry.child.kill('SIGTERM');
-        expect(await socket.waitForClose()).toBe(1001);
+        await socket.waitForClose();
         return { write };
       }
     );
@@ -57,21 +80,18 @@ test('src/migrate.ts needs only DATABASE_URL', async ({ database }) => {
 });
 
 describe('dev/main.ts', () => {
-  test('prints a PIN that signs in from a browser', async ({ database }) => {
-    const entry = startEntry('dev/main.ts', {
-      DATABASE_URL: database.url,
-      HOST: '127.0.0.1',
-      PORT: '0',
-    });
-    const server = createServerClient(
-      `http://127.0.0.1:${await entry.waitForOutput(/localhost:(\d+)/)}`
-    );
+  test('prints a PIN that signs in', async ({ database }) => {
+    const { entry, client } = await startDevelopmentServer(database.url);
+    const pin = await entry.waitForOutput(/Dev PIN: (\d{6})/);
 
-    const { body, headers } = await server.createSession({
-      pin: await entry.waitForOutput(/Dev PIN: (\d{6})/),
-    });
+    expect((await client.createSession({ pin })).body.communityName).toBe('Acacia Ridge Estate');
+  });
 
-    expect(body.communityName).toBe('Acacia Ridge Estate');
+  test('allows cross-origin requests', async ({ database }) => {
+    const { client } = await startDevelopmentServer(database.url);
+
+    const { headers } = await client.createSession({ pin: DEVELOPMENT_PIN });
+
     expect(headers.get('Access-Control-Allow-Origin')).toBe('*');
     expect(headers.get('Access-Control-Expose-Headers')).toBe('Retry-After');
   });

@@ -37,7 +37,7 @@ describe('resolving', () => {
     expect(body.resolvedAt).not.toBeNull();
   });
 
-  test('accepts a note that was cut inside an emoji', async ({ guard, sos }) => {
+  test('accepts a note that ends with an unpaired surrogate', async ({ guard, sos }) => {
     const note = `${'x'.repeat(199)}🚑`.slice(0, 200);
 
     expect((await guard.resolveSos(sos.id, { note })).body.resolveNote).toBe('x'.repeat(199));
@@ -48,7 +48,7 @@ describe('resolving', () => {
     expect((await guard.getSos(sos.id)).body).toEqual(sos);
   });
 
-  test('again returns the event, so a guard recognises its own resolve', async ({ guard, sos }) => {
+  test('again is 409 with resolvedBySessionId', async ({ guard, sos }) => {
     await guard.resolveSos(sos.id);
 
     expect(await guard.resolveSos(sos.id)).toMatchObject({

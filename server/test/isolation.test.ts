@@ -73,7 +73,7 @@ describe.for(eventOperations)(
       });
     });
 
-    test('answers for a closed event as for an unknown one', async ({ server, sos }) => {
+    test('returns the same problem for a closed and an unknown event', async ({ server, sos }) => {
       const otherGuard = await (await server.createCommunity()).createGuard();
       await server.integration.cancelSos(sos.id);
       const getProblem = async (sosId: string) =>
@@ -85,13 +85,21 @@ describe.for(eventOperations)(
   }
 );
 
-test("lists and snapshots omit another community's events", async ({ server, community, sos }) => {
+test.for(['active', 'closed'])(
+  "the %s list omits another community's events",
+  async (status, { server, community, sos }) => {
+    await community.triggerSos();
+    await server.integration.cancelSos(sos.id);
+    const otherGuard = await (await server.createCommunity()).createGuard();
+
+    expect((await otherGuard.listSos(status)).body.events).toEqual([]);
+  }
+);
+
+test("a snapshot omits another community's events", async ({ server, community }) => {
   await community.triggerSos();
-  await server.integration.cancelSos(sos.id);
   const otherGuard = await (await server.createCommunity()).createGuard();
 
-  expect((await otherGuard.listSos('active')).body.events).toEqual([]);
-  expect((await otherGuard.listSos('closed')).body.events).toEqual([]);
   expect((await otherGuard.connectSocket()).snapshot.events).toEqual([]);
 });
 

@@ -11,11 +11,14 @@ const test = baseTest
 
 test('a working instance is ready', async ({ instance }) => {
   expect(await instance.getStatus('/readyz')).toBe(200);
-  expect(await instance.getMetric('watchpost_listener_connected')).toBe(1);
 });
 
 describe('metrics', () => {
-  test('follow the open sockets', async ({ instance, guard }) => {
+  test('report a connected listener', async ({ instance }) => {
+    expect(await instance.getMetric('watchpost_listener_connected')).toBe(1);
+  });
+
+  test('count the open sockets', async ({ instance, guard }) => {
     const socket = await guard.connectSocket();
     expect(await instance.getMetric('watchpost_open_sockets')).toBe(1);
 

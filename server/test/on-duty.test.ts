@@ -39,7 +39,10 @@ test('an ended session is not on duty', async ({ guard, getOnDutyCount }) => {
   expect(await getOnDutyCount()).toBe(0);
 });
 
-test('a returning session counts itself at once', async ({ guard, setSecondsSinceLastSeen }) => {
+test('a session counts itself before its activity is flushed', async ({
+  guard,
+  setSecondsSinceLastSeen,
+}) => {
   await setSecondsSinceLastSeen(600);
 
   expect((await guard.getSession()).body.onDutyCount).toBe(1);

@@ -8,25 +8,7 @@ import { createPinHasher } from '../src/pins/pin-hasher.js';
 import { issuePin } from '../src/pins/service.js';
 import { runConcurrently } from './support/async.js';
 import { test } from './support/fixtures.js';
-import { countStatuses } from './support/http-client.js';
-
-test('a repeated PUT updates the community', async ({ server, community, guard }) => {
-  const update = { name: "L'Étoile; DROP TABLE", subscriptionActive: false };
-
-  const response = await server.integration.upsertCommunity(community.id, update);
-
-  expect(response).toMatchObject({ status: 200, body: { id: community.id, ...update } });
-  expect((await guard.getSession()).body.communityName).toBe(update.name);
-});
-
-test('a community needs a name', async ({ server }) => {
-  const response = await server.integration.upsertCommunity('a', {
-    name: ' ',
-    subscriptionActive: true,
-  });
-
-  expect(response).toMatchObject({ status: 400, body: { code: 'validation_failed' } });
-});
+import { countStatuses, getBody } from './support/http-client.js';
 
 test('an issued PIN is active and has its label', async ({ server, community }) => {
   const response = await server.integration.issuePin(community.id, { label: ' Night shift ' });
@@ -34,8 +16,11 @@ test('an issued PIN is active and has its label', async ({ server, community }) 
   expect(response).toMatchObject({ status: 201, body: { label: 'Night shift', status: 'active' } });
 });
 
-test('an unknown community has no PIN routes', async ({ server }) => {
+test('issuing a PIN for an unknown community is 404', async ({ server }) => {
   expect((await server.integration.issuePin('unknown')).status).toBe(404);
+});
+
+test('listing the PINs of an unknown community is 404', async ({ server }) => {
   expect((await server.integration.listPins('unknown')).status).toBe(404);
 });
 
@@ -60,8 +45,11 @@ test('revoking twice returns the same PIN', async ({ server, community }) => {
   expect(second.body).toEqual(first.body);
 });
 
-test('revoking an unknown or malformed id is 404', async ({ server }) => {
+test('revoking an unknown id is 404', async ({ server }) => {
   expect((await server.integration.revokePin(randomUUID())).status).toBe(404);
+});
+
+test('revoking a malformed id is 404', async ({ server }) => {
   expect((await server.integration.revokePin('not-a-uuid')).status).toBe(404);
 });
 
@@ -96,13 +84,19 @@ describe('with 9,999 active PINs', () => {
     expect(countStatuses(responses)).toEqual({ 201: 1, 409: 3 });
   });
 
-  test('a revoked PIN does not count towards the limit', async ({ server, community }) => {
+  test('PIN 10,001 is refused with pin_limit_reached', async ({ server, community }) => {
     await server.integration.issuePin(community.id);
-    const refusal = await server.integration.issuePin(community.id);
+
+    const { body } = await server.integration.issuePin(community.id);
+
+    expect(body).toMatchObject({ code: 'pin_limit_reached' });
+  });
+
+  test('a revoked PIN does not count towards the limit', async ({ server, community }) => {
+    await getBody(server.integration.issuePin(community.id));
 
     await server.integration.revokePin(community.pinId);
 
-    expect(refusal.body).toMatchObject({ code: 'pin_limit_reached' });
     expect((await server.integration.issuePin(community.id)).status).toBe(201);
   });
 });

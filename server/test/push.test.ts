@@ -53,7 +53,7 @@ describe('with a registered device', () => {
     expect(jobs.map((job) => job.delay)).toEqual([30, 60, 90, 120, 150]);
   });
 
-  test('a trigger that races with itself is pushed once', async ({
+  test('concurrent triggers with one id are pushed once', async ({
     database,
     relay,
     instance,

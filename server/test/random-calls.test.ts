@@ -91,7 +91,7 @@ function assertValidSuccessor(previous: SosEvent | undefined, current: SosEvent)
   }
 }
 
-test('any sequence of calls follows the rules', TEST_OPTIONS, async ({ server }) => {
+test('any sequence of calls matches SosModel', TEST_OPTIONS, async ({ server }) => {
   const { integration } = server;
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const community = await server.createCommunity();
@@ -190,7 +190,7 @@ test(
   }
 );
 
-test('no lesser field makes a trigger fail', TEST_OPTIONS, async ({ community }) => {
+test('only communityId can make a trigger fail', TEST_OPTIONS, async ({ community }) => {
   const property = fc.asyncProperty(bodyArbitrary, async (fields) => {
     expect((await community.triggerSos(fields)).status).toBe('active');
   });

@@ -70,7 +70,7 @@ describe('a responding guard', () => {
     });
   });
 
-  test('moves updatedAt with an identical position', async ({ database, guard, sos }) => {
+  test('changes updatedAt with an identical position', async ({ database, guard, sos }) => {
     const staleTimestamp = '2020-01-01T00:00:00.000Z';
     await guard.sendPosition(sos.id, POSITION);
     await database.queryRows('UPDATE responders SET updated_at = $2 WHERE sos_id = $1', [
@@ -85,7 +85,7 @@ describe('a responding guard', () => {
     expect(body.responders[0]?.updatedAt).not.toBe(staleTimestamp);
   });
 
-  test('stays ahead of later responders', async ({ community, guard, sos }) => {
+  test('is sorted before later responders', async ({ community, guard, sos }) => {
     await (await community.createGuard({ deviceLabel: 'A' })).setState(sos.id, 'responding');
 
     const { body } = await guard.setState(sos.id, 'arrived');

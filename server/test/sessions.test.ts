@@ -19,7 +19,7 @@ describe('the device label', () => {
   test.for([
     { description: 'is trimmed', input: `  ${'é'.repeat(30)} `, expected: 'é'.repeat(30) },
     { description: 'keeps emoji', input: '🚓'.repeat(15), expected: '🚓'.repeat(15) },
-    { description: 'loses half an emoji', input: 'Gate 🚓'.slice(0, -1), expected: 'Gate' },
+    { description: 'drops an unpaired surrogate', input: 'Gate 🚓'.slice(0, -1), expected: 'Gate' },
     { description: 'is cleared by blank text', input: '  ', expected: null },
     { description: 'is cleared by null', input: null, expected: null },
     { description: 'is kept when absent', input: undefined, expected: 'Gate 2' },

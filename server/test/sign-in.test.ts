@@ -17,12 +17,15 @@ test('phones that share a PIN get separate sessions', async ({ community, guard 
   expect(otherGuard.token).not.toBe(guard.token);
 });
 
-test('a token has 256 bits and is stored as SHA-256', async ({ database, guard }) => {
+test('a token has 256 bits', ({ guard }) => {
+  expect(Buffer.from(guard.token, 'base64url')).toHaveLength(32);
+});
+
+test('a token is stored as SHA-256', async ({ database, guard }) => {
   const rows = await database.queryRows('SELECT token_hash FROM guard_sessions WHERE id = $1', [
     guard.sessionId,
   ]);
 
-  expect(Buffer.from(guard.token, 'base64url')).toHaveLength(32);
   expect(rows).toEqual([{ token_hash: createHash('sha256').update(guard.token).digest() }]);
 });
 

@@ -127,7 +127,7 @@ test('a socket that does not read its messages is dropped', async ({
   guard,
   sos,
 }) => {
-  // 1,000 responders make each update about 230 kB, which soon fills the kernel's buffers.
+  // 1,000 responders make each update about 230 kB, which fills the kernel's socket buffers.
   await database.queryRows(
     `WITH session AS (
        INSERT INTO guard_sessions (community_id, pin_id, token_hash)

@@ -131,7 +131,7 @@ describe('a repeated trigger', () => {
     expect(response).toMatchObject({ status: 200, body: sos });
   });
 
-  test('creates one event when it races with itself', async ({ server, community }) => {
+  test('creates one event when the requests are concurrent', async ({ server, community }) => {
     const sosId = randomUUID();
 
     const responses = await runConcurrently(12, () =>

@@ -16,7 +16,7 @@ export interface PushFailure {
   pushDeviceId: string;
   /** Safe to log: it contains no device id or message text. */
   reason: string;
-  /** The app was removed from the device, so its id will never work again. */
+  /** The app was uninstalled, so `pushDeviceId` is permanently invalid. */
   isUnregistered: boolean;
 }
 

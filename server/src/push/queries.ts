@@ -6,7 +6,7 @@ const SELECT_ACTIVE_RECIPIENTS = `
   FROM guard_sessions session JOIN push_devices device ON device.session_id = session.id
   WHERE session.status = 'active'`;
 
-/** Moves the device to the session, unless a newer session holds it. */
+/** Assigns `pushDeviceId` to `sessionId`, unless it is assigned to a newer session. */
 export async function assignPushDevice(
   transaction: Queryable,
   sessionId: string,
@@ -17,9 +17,9 @@ export async function assignPushDevice(
       INSERT INTO push_devices AS device (id, session_id) VALUES ($1, $2)
       ON CONFLICT (id) DO UPDATE SET session_id = $2
       WHERE NOT EXISTS (
-        SELECT FROM guard_sessions holder, guard_sessions sender
-        WHERE holder.id = device.session_id AND sender.id = $2
-          AND holder.created_at > sender.created_at
+        SELECT FROM guard_sessions assigned_session, guard_sessions requesting_session
+        WHERE assigned_session.id = device.session_id AND requesting_session.id = $2
+          AND assigned_session.created_at > requesting_session.created_at
       )`,
     values: [pushDeviceId, sessionId],
   });

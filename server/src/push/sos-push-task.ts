@@ -21,7 +21,7 @@ const payloadSchema = z.object({ sosId: z.string(), repeatIndex: z.int() });
 
 /**
  * A scalar subquery that enqueues the pushes of the outer query's `event`. Each repeat is a
- * separate job, because a job that was running when its instance died stays locked for hours.
+ * separate job, because a job that was running when its instance crashed stays locked for hours.
  */
 export const ENQUEUE_SOS_PUSH_JOBS = `
   SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(

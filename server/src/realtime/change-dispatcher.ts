@@ -35,7 +35,7 @@ export function createChangeDispatcher(
         subscriptions.broadcastMessage(event.communityId, { type: 'sos.updated', event });
       }
     } catch (error) {
-      // The phones reconnect or poll, and learn of the change that way.
+      // Each client then gets the change from its next snapshot or poll.
       logger.error({ err: error }, 'Reading a changed SOS event failed');
       for (const socket of subscriptions.getSockets(communityId)) {
         socket.close(CLOSE_CODES.tryAgainLater);

@@ -30,7 +30,7 @@ export function encodeMessage(message: ServerMessage): EncodedMessage {
   return { message, payload: Buffer.from(JSON.stringify(message)) };
 }
 
-function isSupersededBy(snapshot: Snapshot, message: ServerMessage): boolean {
+function isMessageSuperseded(message: ServerMessage, snapshot: Snapshot): boolean {
   if (message.type !== 'sos.updated') {
     return message.type === 'heartbeat';
   }
@@ -57,7 +57,7 @@ export class GuardSocket extends WebSocket {
 
     this.sendMessage(encodedSnapshot);
     for (const deferred of deferredMessages) {
-      if (!isSupersededBy(snapshot, deferred.message)) {
+      if (!isMessageSuperseded(deferred.message, snapshot)) {
         this.sendMessage(deferred);
       }
     }

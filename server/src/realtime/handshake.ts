@@ -75,7 +75,7 @@ async function sendSnapshots(
 /**
  * Returns a function that enqueues a socket, which then gets its snapshot or is closed.
  *
- * After a restart every phone polls until its socket is back, so handshakes must not slow down
+ * After a restart every phone polls until its socket reconnects, so handshakes must not slow down
  * under that load. They have their own connection, and run in batches that grow with the queue.
  */
 export function createHandshakeQueue(

@@ -1,14 +1,14 @@
 import type { Queryable } from '../db/database.js';
 
-/**
- * Both parameters are SQL expressions. The sessions in `callerIds` always count, since their latest
- * activity may not be written yet.
- */
-export function countOnDutySql(communityId: string, callerIds = 'ARRAY[]::uuid[]'): string {
+/** The sessions in `callerIdsSql` always count: their last activity may not be flushed yet. */
+export function buildOnDutyCountSql(
+  communityIdSql: string,
+  callerIdsSql = 'ARRAY[]::uuid[]'
+): string {
   return `(
     SELECT count(*)::integer FROM guard_sessions peer
-    WHERE peer.community_id = ${communityId} AND peer.status = 'active'
-      AND (peer.last_seen_at > now() - interval '90 seconds' OR peer.id = ANY (${callerIds}))
+    WHERE peer.community_id = ${communityIdSql} AND peer.status = 'active'
+      AND (peer.last_seen_at > now() - interval '90 seconds' OR peer.id = ANY (${callerIdsSql}))
   )`;
 }
 
@@ -20,7 +20,7 @@ export async function countOnDutyByCommunity(
   const { rows } = await database.query<{ id: string; count: number }>({
     name: 'count-on-duty-by-community',
     text: `
-      SELECT community.id, ${countOnDutySql('community.id', '$2')} AS count
+      SELECT community.id, ${buildOnDutyCountSql('community.id', '$2')} AS count
       FROM communities community WHERE community.id = ANY ($1::text[])`,
     values: [communityIds, callerIds],
   });

@@ -1,6 +1,6 @@
 import type { Queryable } from '../db/database.js';
 import { getOnlyRow } from '../db/sql.js';
-import { countOnDutySql } from './on-duty-queries.js';
+import { buildOnDutyCountSql } from './on-duty-queries.js';
 import type { SessionEndReason } from './schemas.js';
 
 const SESSION_COLUMNS = 'id, community_id AS "communityId", end_reason AS "endReason"';
@@ -102,7 +102,7 @@ export async function getSessionDetails(
       SELECT
         community.name AS "communityName",
         session.device_label AS "deviceLabel",
-        ${countOnDutySql('session.community_id', 'ARRAY[session.id]')} AS "onDutyCount",
+        ${buildOnDutyCountSql('session.community_id', 'ARRAY[session.id]')} AS "onDutyCount",
         EXISTS (SELECT FROM push_devices WHERE session_id = $1) AS "hasPushDevice",
         CASE WHEN session.drill_fired_at > now() - interval '60 seconds'
           THEN session.drill_id

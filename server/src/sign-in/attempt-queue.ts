@@ -6,7 +6,7 @@ import { ApiError } from '../errors.js';
 const MAX_CONCURRENT_ATTEMPTS = 2;
 const MAX_ATTEMPTS_PER_ADDRESS = 200;
 const MAX_ADDRESSES = 200;
-/** The app gives up after 10 s. A later success would create a session that no phone holds. */
+/** The app's request timeout is 10 s. A later success would create an orphaned session. */
 const MAX_WAIT_MS = 8000;
 const RETRY_AFTER_SECONDS = 5;
 
@@ -16,7 +16,7 @@ interface AddressQueue {
 }
 
 interface AttemptQueue {
-  runAttempt: <Result>(addressKey: string, attempt: () => Promise<Result>) => Promise<Result>;
+  runAttempt: <Result>(addressKey: string, callback: () => Promise<Result>) => Promise<Result>;
 }
 
 /**
@@ -45,7 +45,7 @@ export function createAttemptQueue(): AttemptQueue {
 
   async function runAttempt<Result>(
     addressKey: string,
-    attempt: () => Promise<Result>
+    callback: () => Promise<Result>
   ): Promise<Result> {
     const deadline = performance.now() + MAX_WAIT_MS;
 
@@ -53,7 +53,7 @@ export function createAttemptQueue(): AttemptQueue {
       if (performance.now() > deadline) {
         throw new ApiError('unavailable', `The sign-in did not start within ${MAX_WAIT_MS} ms.`);
       }
-      return attempt();
+      return callback();
     }
 
     const queue = joinAddressQueue(addressKey);

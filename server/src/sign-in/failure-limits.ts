@@ -32,14 +32,17 @@ export async function assertBelowFailureLimits(
   database: Queryable,
   addressKey: string
 ): Promise<void> {
-  const deployment = await createCounter(database, DEPLOYMENT_THRESHOLD).get(DEPLOYMENT_KEY);
-  const recent = await createCounter(database, ADDRESS_LIMIT).get(addressKey);
-  const daily = await createCounter(database, ADDRESS_DAILY_LIMIT).get(addressKey);
+  const deploymentFailures = await createCounter(database, DEPLOYMENT_THRESHOLD).get(
+    DEPLOYMENT_KEY
+  );
+  const recentFailures = await createCounter(database, ADDRESS_LIMIT).get(addressKey);
+  const dailyFailures = await createCounter(database, ADDRESS_DAILY_LIMIT).get(addressKey);
 
-  const isAboveThreshold = (deployment?.consumedPoints ?? 0) > DEPLOYMENT_THRESHOLD.points;
+  const isAboveThreshold = (deploymentFailures?.consumedPoints ?? 0) > DEPLOYMENT_THRESHOLD.points;
+  const maxRecentFailures = isAboveThreshold ? REDUCED_ADDRESS_POINTS : ADDRESS_LIMIT.points;
   const retryAfterSeconds = Math.max(
-    getRetryAfterSeconds(recent, isAboveThreshold ? REDUCED_ADDRESS_POINTS : ADDRESS_LIMIT.points),
-    getRetryAfterSeconds(daily, ADDRESS_DAILY_LIMIT.points)
+    getRetryAfterSeconds(recentFailures, maxRecentFailures),
+    getRetryAfterSeconds(dailyFailures, ADDRESS_DAILY_LIMIT.points)
   );
   if (retryAfterSeconds > 0) {
     throw new ApiError(

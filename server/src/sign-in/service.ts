@@ -32,13 +32,13 @@ export async function signInGuard(
   request: SignInRequest
 ): Promise<SessionCreated> {
   const database = databases.signIn;
-  // This first check only saves the scrypt of an address that is already limited.
+  // This first check only skips the scrypt for an address that is already limited.
   await assertBelowFailureLimits(database, addressKey);
   const candidate = await findActivePin(database, pinHasher.computeLookupKey(request.pin));
   const isMatch = await pinHasher.verifyPin(request.pin, candidate);
 
   const session = await database.runTransaction(async (transaction) => {
-    // Under the lock, parallel attempts learn their outcomes one by one and stop at the limit.
+    // The lock serializes parallel attempts, so that together they cannot exceed a limit.
     await lockAddress(transaction, addressKey);
     await assertBelowFailureLimits(transaction, addressKey);
 

@@ -1,10 +1,10 @@
 import type { Queryable } from '../db/database.js';
-import { countOnDutySql } from '../sessions/on-duty-queries.js';
+import { buildOnDutyCountSql } from '../sessions/on-duty-queries.js';
 import { createSosNotFoundError } from './errors.js';
 import { SOS_EVENT_COLUMNS } from './event-columns.js';
 import type { IntegrationSosEvent, SosEvent } from './schemas.js';
 
-function getEventRow<Row>([event]: Row[]): Row {
+function requireEventRow<Row>([event]: Row[]): Row {
   if (!event) {
     throw createSosNotFoundError();
   }
@@ -17,7 +17,7 @@ export async function getEvent(database: Queryable, sosId: string): Promise<SosE
     text: `SELECT ${SOS_EVENT_COLUMNS} FROM sos_events event WHERE event.id = $1`,
     values: [sosId],
   });
-  return getEventRow(rows);
+  return requireEventRow(rows);
 }
 
 export async function getEventWithCounts(
@@ -29,17 +29,17 @@ export async function getEventWithCounts(
     text: `
       SELECT ${SOS_EVENT_COLUMNS},
         (SELECT count(*)::integer FROM alarm_receipts WHERE sos_id = event.id) AS "alertedCount",
-        ${countOnDutySql('event.community_id')} AS "onDutyCount"
+        ${buildOnDutyCountSql('event.community_id')} AS "onDutyCount"
       FROM sos_events event WHERE event.id = $1`,
     values: [sosId],
   });
-  return getEventRow(rows);
+  return requireEventRow(rows);
 }
 
-function selectActiveEventsSql(communityId: string): string {
+function buildActiveEventsSql(communityIdSql: string): string {
   return `
     SELECT ${SOS_EVENT_COLUMNS} FROM sos_events event
-    WHERE event.community_id = ${communityId} AND event.status = 'active'
+    WHERE event.community_id = ${communityIdSql} AND event.status = 'active'
     ORDER BY event.triggered_at DESC`;
 }
 
@@ -49,7 +49,7 @@ export async function listActiveEvents(
 ): Promise<SosEvent[]> {
   const { rows } = await database.query<SosEvent>({
     name: 'list-active-events',
-    text: selectActiveEventsSql('$1'),
+    text: buildActiveEventsSql('$1'),
     values: [communityId],
   });
   return rows;
@@ -61,7 +61,7 @@ export async function listActiveEventsOfCommunities(
 ): Promise<SosEvent[]> {
   const { rows } = await database.query<SosEvent>({
     name: 'list-active-events-of-communities',
-    text: selectActiveEventsSql('ANY ($1::text[])'),
+    text: buildActiveEventsSql('ANY ($1::text[])'),
     values: [communityIds],
   });
   return rows;

@@ -35,8 +35,8 @@ function runEventTransaction<Result>(
 }
 
 /**
- * Applies an action at most once, and returns the current event. A request that its sender has
- * given up on can arrive after the retry and after later actions, and must not undo those.
+ * Applies an action at most once, and returns the current event. A request that timed out on the
+ * client can arrive after its retry and after later actions, and must not undo those.
  */
 function applyAction(
   database: Database,

@@ -118,7 +118,8 @@ export const triggerSosRequestSchema = z
   .object({
     communityId: z.string(),
     personName: z.string().meta({
-      description: `Truncated to ${MAX_PERSON_NAME_LENGTH} code points. Blank becomes "Unknown member".`,
+      description:
+        `Truncated to ${MAX_PERSON_NAME_LENGTH} code points. ` + 'Blank becomes "Unknown member".',
     }),
     lat: latitudeSchema.nullish(),
     lng: longitudeSchema.nullish(),
