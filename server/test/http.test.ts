@@ -71,6 +71,15 @@ test('an operation without a request body ignores one', async ({ server, sos }) 
   expect((await server.integration.sendRequest('POST', path, '""')).status).toBe(200);
 });
 
+test('malformed JSON is 400 on an operation without a request body', async ({ server, sos }) => {
+  const path = `/integration/sos/${sos.id}/cancel`;
+
+  expect(await server.integration.sendRequest('POST', path, '{"reason":')).toMatchObject({
+    status: 400,
+    body: { code: 'validation_failed' },
+  });
+});
+
 test('a body of 16 KiB is accepted', async ({ guard }) => {
   expect((await guard.updateSession('{}'.padEnd(16_384))).status).toBe(200);
 });

@@ -15,7 +15,7 @@ import { createAdmissionQueue } from './admission-queue.js';
 import { requireIntegrationApiKey, requireSession } from './authentication.js';
 import { sendProblem } from './error-handler.js';
 import { createRequestLogger } from './request-logger.js';
-import { readBodyText } from './validation.js';
+import { decodeBodyJson, readBodyText } from './validation.js';
 
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
@@ -42,6 +42,7 @@ export function createApp(
   app.use(readBodyText);
   app.use(['/sessions/me', '/sos'], createAdmissionQueue(), requireSession(context));
   app.post('/sessions', createAdmissionQueue());
+  app.use(decodeBodyJson);
 
   addIntegrationSosRoutes(app, context);
   addGuardSosRoutes(app, context);

@@ -1,4 +1,4 @@
-import express, { type Request } from 'express';
+import express, { type Request, type RequestHandler } from 'express';
 import { z } from 'zod';
 
 import { ApiError, type ErrorCode } from '../errors.js';
@@ -9,8 +9,8 @@ export const MAX_BODY_BYTES = 16 * 1024;
 const anyJsonSchema = z.unknown();
 
 /**
- * Reads a body of any Content-Type, for `parseBody`. `express.json` refuses `charset=utf8`, and
- * the ISO-8859-1 that some HTTP clients use by default.
+ * Reads a body of any Content-Type, for `decodeBodyJson`. `express.json` refuses `charset=utf8`,
+ * and the ISO-8859-1 that some HTTP clients use by default.
  */
 export const readBodyText = express.text({ limit: MAX_BODY_BYTES, type: () => true });
 
@@ -25,14 +25,19 @@ function parseInput<Output>(schema: z.ZodType<Output>, input: unknown, code: Err
   return result.data;
 }
 
-/** An absent, empty or `null` body counts as `{}`. */
-export function parseBody<Output>(schema: z.ZodType<Output>, request: Request): Output {
+/** Rejects malformed JSON on every route. An absent, empty or `null` body counts as `{}`. */
+export const decodeBodyJson: RequestHandler = (request, _response, next) => {
   const text = request.body as string | undefined;
   const body = text ? parseJson(anyJsonSchema, text) : null;
   if (body === undefined) {
     throw new ApiError('validation_failed', 'body: must be valid JSON');
   }
-  return parseInput(schema, body ?? {}, 'validation_failed');
+  request.body = body ?? {};
+  next();
+};
+
+export function parseBody<Output>(schema: z.ZodType<Output>, request: Request): Output {
+  return parseInput(schema, request.body, 'validation_failed');
 }
 
 export function parseQuery<Output>(schema: z.ZodType<Output>, request: Request): Output {
