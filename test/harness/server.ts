@@ -31,12 +31,13 @@ export const startServer = async (env: Record<string, string> = {}): Promise<Tes
   });
   const exit = once(child, 'exit');
 
-  const stop = async (): Promise<void> => {
+  const stopServer = async (): Promise<void> => {
     child.stdin.end();
     await exit;
   };
 
-  for await (const line of createInterface(child.stdout)) return { ...parseServerInfo(line), stop };
+  for await (const line of createInterface(child.stdout))
+    return { ...parseServerInfo(line), stop: stopServer };
   throw new Error(
     'The server exited before it was ready. It needs PostgreSQL and `npm ci --prefix server`.'
   );

@@ -52,7 +52,7 @@ export const createSocketLink = (
       scheduleHeartbeat(onDutyCount);
     }, HEARTBEAT_INTERVAL_MS);
 
-  const close = (code?: number): void => {
+  const closeLink = (code?: number): void => {
     if (code === undefined || RESERVED_CLOSE_CODES.includes(code)) phoneSocket.terminate();
     else phoneSocket.close(code);
   };
@@ -77,7 +77,7 @@ export const createSocketLink = (
   });
   serverSocket.on('close', (code) => {
     heartbeatTimer.cancel();
-    dispatchDelivery(() => close(code));
+    dispatchDelivery(() => closeLink(code));
   });
   phoneSocket.on('message', (data: Buffer) => serverSocket.send(data.toString()));
 
@@ -94,6 +94,6 @@ export const createSocketLink = (
       bufferedDeliveries = null;
     },
     sendMessage: (message) => phoneSocket.send(JSON.stringify(message)),
-    close,
+    close: closeLink,
   };
 };
